@@ -1,0 +1,72 @@
+import type { Baselines } from './baseline';
+import { BASE_SCORE, MIN_BASELINE_NIGHTS, NORMAL_BAND_Z, POINTS_RANGES } from './constants';
+import { getInputValues } from './night-summary';
+import {
+  computeDeviationZ,
+  computeHeartPoints,
+  computeSleepPoints,
+  computeUnclampedScore,
+  getBand,
+  getSpread,
+} from './points';
+import { roundByLargestRemainder } from './statistics';
+import { INPUT_NAMES, type InputResult, type NightSummary } from './types';
+
+/** The smallest of the three inputs' night counts. */
+export function countBaselineNights(inputs: InputResult[]): number {
+  return Math.min(...inputs.map(({ baselineNights }) => baselineNights));
+}
+
+/** Compares each value of `night` with its baseline. Every result has 0 points. */
+export function compareWithBaselines(night: NightSummary, baselines: Baselines): InputResult[] {
+  const values = getInputValues(night);
+  const hasBaseline = INPUT_NAMES.every((input) => baselines[input].nights >= MIN_BASELINE_NIGHTS);
+  return INPUT_NAMES.map((input) => {
+    const value = values[input];
+    const { median, mad, nights } = baselines[input];
+    const result: InputResult = {
+      input,
+      value,
+      baseline: null,
+      mad: null,
+      normalRange: null,
+      baselineNights: nights,
+      deviationZ: null,
+      points: 0,
+      wholePoints: 0,
+      minPoints: POINTS_RANGES[input].min,
+      maxPoints: POINTS_RANGES[input].max,
+      band: 'normal',
+    };
+    if (!hasBaseline || median === null || mad === null) return result;
+
+    const spread = getSpread(input, mad);
+    const deviationZ = value === null ? null : computeDeviationZ(value, median, spread);
+    return {
+      ...result,
+      baseline: median,
+      mad,
+      normalRange: { min: median - NORMAL_BAND_Z * spread, max: median + NORMAL_BAND_Z * spread },
+      deviationZ,
+      band: getBand(deviationZ),
+    };
+  });
+}
+
+export function assignPoints(inputs: InputResult[], sleepTargetMin: number): InputResult[] {
+  const points = inputs.map((result) => computeInputPoints(result, sleepTargetMin));
+  const wholePoints = roundByLargestRemainder(points, computeUnclampedScore(points) - BASE_SCORE);
+  return inputs.map((result, index) => ({
+    ...result,
+    points: points[index],
+    wholePoints: wholePoints[index],
+  }));
+}
+
+function computeInputPoints(result: InputResult, sleepTargetMin: number): number {
+  const { input, value, deviationZ } = result;
+  if (value === null || deviationZ === null) return 0;
+  return input === 'sleep'
+    ? computeSleepPoints(value, sleepTargetMin)
+    : computeHeartPoints(input, deviationZ);
+}
