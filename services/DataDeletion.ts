@@ -1,0 +1,23 @@
+import type { AppDependencies } from './dependencies';
+import { publishEmptySnapshot } from './sync/SnapshotPublisher';
+
+const DELETION_PENDING_KEY = 'deletionPending';
+
+/** Commits to deleting all data. The data spans several stores, so this one write decides it. */
+export function markDeletionPending({ keyValueStore }: AppDependencies): Promise<void> {
+  return keyValueStore.setItem(DELETION_PENDING_KEY, 'true');
+}
+
+export async function isDeletionPending({ keyValueStore }: AppDependencies): Promise<boolean> {
+  return (await keyValueStore.getItem(DELETION_PENDING_KEY)) !== null;
+}
+
+/** The database must be closed. Every step can be repeated, and the last one removes the marker. */
+export async function deleteAllData(dependencies: AppDependencies): Promise<void> {
+  await dependencies.databaseFile.delete();
+  await dependencies.fileSharer.deleteTemporaryFiles();
+  await dependencies.notifier.cancel();
+  await dependencies.backgroundScheduler.cancel();
+  await publishEmptySnapshot(dependencies);
+  await dependencies.keyValueStore.multiRemove(await dependencies.keyValueStore.getAllKeys());
+}

@@ -1,0 +1,17 @@
+export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
+
+export interface NotificationMessage {
+  title: string;
+  body: string;
+}
+
+/** Local notifications only. */
+export interface Notifier {
+  getPermission(): Promise<NotificationPermission>;
+  /** Shows the system prompt, unless the wearer has already answered it. */
+  requestPermission(): Promise<void>;
+  /** Adds a notification. One whose `timeMs` has passed is delivered at once. */
+  scheduleAt(timeMs: number, message: NotificationMessage): Promise<void>;
+  /** Removes every notification that has not been delivered. */
+  cancel(): Promise<void>;
+}

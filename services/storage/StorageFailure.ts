@@ -1,0 +1,20 @@
+export type StorageFailure = 'damagedSettings' | 'newerVersion' | 'diskFull' | 'storageError';
+
+export class StorageError extends Error {
+  override name = 'StorageError';
+
+  constructor(
+    readonly failure: StorageFailure,
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+/** SQLITE_FULL, ENOSPC and NSFileWriteOutOfSpaceError. Native errors arrive as text only. */
+const DISK_FULL_PATTERN = /disk is full|no space left|out of space|Code=640/i;
+
+export function classifyStorageError(error: unknown): StorageFailure {
+  if (error instanceof StorageError) return error.failure;
+  return DISK_FULL_PATTERN.test(String(error)) ? 'diskFull' : 'storageError';
+}
