@@ -41,9 +41,11 @@ const DEVICE_LOCKED_PATTERN = /\bCode=6\b/;
 export class HealthKitSource implements HealthSource {
   private readonly listeners = new Set<{ type: SampleType; onChange: () => void }>();
   private observation: Promise<void> = Promise.resolve();
+  private isObservationQueued = false;
 
   async requestPermissions(types: readonly SampleType[]): Promise<void> {
     await requestAuthorization({ toRead: types.map((type) => IDENTIFIERS[type]) });
+    this.queueObservation();
   }
 
   async getSamples(type: SampleType, start: number, end: number): Promise<Sample[]> {
@@ -58,10 +60,20 @@ export class HealthKitSource implements HealthSource {
   subscribe(type: SampleType, onChange: () => void): () => void {
     const listener = { type, onChange };
     this.listeners.add(listener);
-    this.observation = this.observation
-      .then(() => this.observeSubscribedTypes())
-      .catch((error: unknown) => console.warn(`Observing "${type}" failed:`, error));
+    this.queueObservation();
     return () => this.listeners.delete(listener);
+  }
+
+  /** Consecutive calls share one configuration, because each new observer fires once. */
+  private queueObservation(): void {
+    if (this.isObservationQueued) return;
+    this.isObservationQueued = true;
+    this.observation = this.observation
+      .then(() => {
+        this.isObservationQueued = false;
+        return this.observeSubscribedTypes();
+      })
+      .catch((error: unknown) => console.warn('Observing Health changes failed:', error));
   }
 
   /**

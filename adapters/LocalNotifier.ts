@@ -19,12 +19,13 @@ export const localNotifier: Notifier = {
     await requestPermissionsAsync({ ios: { allowAlert: true } });
   },
 
-  // The DATE trigger fails for a time that has just passed, and an interval must be positive.
+  // The DATE trigger fails for a time that has just passed. A null trigger delivers at once, so a
+  // `cancel` that follows cannot remove the notification.
   async scheduleAt(timeMs, message) {
-    const seconds = Math.max(1, Math.floor((timeMs - Date.now()) / 1000));
+    const seconds = Math.ceil((timeMs - Date.now()) / 1000);
     await scheduleNotificationAsync({
       content: message,
-      trigger: { type: SchedulableTriggerInputTypes.TIME_INTERVAL, seconds },
+      trigger: seconds > 0 ? { type: SchedulableTriggerInputTypes.TIME_INTERVAL, seconds } : null,
     });
   },
 

@@ -1,3 +1,5 @@
+import pLimit from 'p-limit';
+
 import { addDays } from '@/scoring/calendar';
 import type { IsoDate } from '@/scoring/types';
 
@@ -18,13 +20,20 @@ import {
 } from './storage/ReadingRepository';
 import { findMissingInputs } from './storage/SampleCache';
 import { DEFAULT_SETTINGS, type Settings } from './storage/settings';
-import { loadSettings, loadWakeModel, saveSettings } from './storage/SettingsStore';
+import {
+  hasStoredSettings,
+  loadSettings,
+  loadWakeModel,
+  saveSettings,
+} from './storage/SettingsStore';
 import { Storage } from './storage/Storage';
-import { classifyStorageError } from './storage/StorageFailure';
+import { classifyStorageError, StorageError } from './storage/StorageFailure';
 
 /** Owns the app's state and its open storage. Screens reach every service through it. */
 export class AppController {
   readonly store: AppStore;
+  /** Orders the calls that open or close the storage and subscribe to the refresh triggers. */
+  private readonly runSerially = pLimit(1);
   private storage: Storage | null = null;
   private refreshService: RefreshService | null = null;
   private unsubscribeFromTriggers: Unsubscribe | null = null;
@@ -34,37 +43,37 @@ export class AppController {
   }
 
   /** Shows the stored results, and starts a refresh without waiting for it. Never rejects. */
-  async start(): Promise<void> {
-    try {
-      await this.stop();
-      if (await isDeletionPending(this.dependencies)) await deleteAllData(this.dependencies);
-      this.storage = await Storage.open(this.dependencies.databaseFile);
-      this.refreshService = new RefreshService(this.storage, this.store, this.dependencies);
-      await this.runWithStorage((database) => this.loadState(database));
-      if (this.store.getState().phase === 'ready') void this.startRefreshing();
-    } catch (error) {
-      this.store.setState({
-        ...createInitialState(this.dependencies),
-        phase: 'failed',
-        launchFailure: classifyStorageError(error),
-      });
-    }
+  start(): Promise<void> {
+    return this.runSerially(async () => {
+      try {
+        await this.closeSession();
+        await this.openSession();
+      } catch (error) {
+        this.store.setState({
+          ...createInitialState(this.dependencies),
+          phase: 'failed',
+          launchFailure: classifyStorageError(error),
+        });
+      }
+    });
   }
 
-  async stop(): Promise<void> {
-    this.unsubscribeFromTriggers?.();
-    this.unsubscribeFromTriggers = null;
-    await this.storage?.close();
+  stop(): Promise<void> {
+    return this.runSerially(() => this.closeSession());
   }
 
+  /** Does nothing before onboarding is complete, or after a failed launch. */
   async requestRefresh(): Promise<void> {
     await this.refreshService?.requestRefresh();
   }
 
   /** Stays in the onboarding phase until the first refresh has ended. */
   async completeOnboarding(choices: Partial<Settings>): Promise<void> {
-    await this.storeSettings({ ...choices, onboarded: true });
-    await this.startRefreshing();
+    await this.runSerially(async () => {
+      await this.storeSettings({ ...choices, onboarded: true });
+      this.enableRefreshes();
+    });
+    await this.requestRefresh();
     this.store.setState({ phase: 'ready' });
   }
 
@@ -74,10 +83,14 @@ export class AppController {
   }
 
   /** The baseline restarts with the coming night, so today's score stays. */
-  resetBaseline(): Promise<void> {
-    return this.updateSettings({
-      baselineResetAt: addDays(readTime(this.dependencies.clock).today, 1),
-      baselineResetUndo: { baselineResetAt: this.store.getState().settings.baselineResetAt },
+  async resetBaseline(): Promise<void> {
+    const tomorrow = addDays(readTime(this.dependencies.clock).today, 1);
+    const { baselineResetAt } = this.store.getState().settings;
+    // A second reset on the same day would overwrite the value that undo restores.
+    if (baselineResetAt === tomorrow) return;
+    await this.updateSettings({
+      baselineResetAt: tomorrow,
+      baselineResetUndo: { baselineResetAt },
     });
   }
 
@@ -105,8 +118,8 @@ export class AppController {
     return this.runWithStorage(countExportableMornings);
   }
 
-  exportHistory(): Promise<void> {
-    return exportHistory(this.getStorage(), this.dependencies);
+  async exportHistory(): Promise<void> {
+    await exportHistory(this.getStorage(), this.dependencies);
   }
 
   /** Rejects only if nothing was deleted. After the marker is stored, every launch completes it. */
@@ -123,11 +136,31 @@ export class AppController {
     await this.start();
   }
 
+  private async openSession(): Promise<void> {
+    if (await isDeletionPending(this.dependencies)) await deleteAllData(this.dependencies);
+    this.storage = await Storage.open(this.dependencies.databaseFile);
+    await this.runWithStorage((database) => this.loadState(database));
+    if (this.store.getState().phase !== 'ready') return;
+    this.enableRefreshes();
+    void this.requestRefresh();
+  }
+
+  private async closeSession(): Promise<void> {
+    this.unsubscribeFromTriggers?.();
+    this.unsubscribeFromTriggers = null;
+    this.refreshService = null;
+    await this.storage?.close();
+  }
+
   private async loadState(database: Database): Promise<void> {
     const { keyValueStore } = this.dependencies;
     const initialState = createInitialState(this.dependencies);
     const { firstDate, lastDate } = getRecentRange(initialState.today);
     const settings = await loadSettings(keyValueStore);
+    // AsyncStorage replaces an unreadable file with an empty one, without reporting an error.
+    if (!(await hasStoredSettings(keyValueStore)) && (await loadLatestMorning(database))) {
+      throw new StorageError('damagedSettings', 'Readings are stored, but settings are not');
+    }
     this.store.setState({
       ...initialState,
       phase: settings.onboarded ? 'ready' : 'onboarding',
@@ -138,15 +171,13 @@ export class AppController {
     });
   }
 
-  private startRefreshing(): Promise<void> {
-    const requestRefresh = (): Promise<void> => this.requestRefresh();
-    this.unsubscribeFromTriggers?.();
-    this.unsubscribeFromTriggers = subscribeToRefreshTriggers(
-      requestRefresh,
+  private enableRefreshes(): void {
+    this.refreshService ??= new RefreshService(this.getStorage(), this.store, this.dependencies);
+    this.unsubscribeFromTriggers ??= subscribeToRefreshTriggers(
+      () => this.requestRefresh(),
       this.store,
       this.dependencies,
     );
-    return requestRefresh();
   }
 
   private storeSettings(changes: Partial<Settings>): Promise<void> {
@@ -157,7 +188,9 @@ export class AppController {
     });
   }
 
-  private runWithStorage<Result>(task: (database: Database) => Promise<Result>): Promise<Result> {
+  private async runWithStorage<Result>(
+    task: (database: Database) => Promise<Result>,
+  ): Promise<Result> {
     return this.getStorage().runExclusively(task);
   }
 

@@ -4,8 +4,14 @@ import { publishEmptySnapshot } from './sync/SnapshotPublisher';
 const DELETION_PENDING_KEY = 'deletionPending';
 
 /** Commits to deleting all data. The data spans several stores, so this one write decides it. */
-export function markDeletionPending({ keyValueStore }: AppDependencies): Promise<void> {
-  return keyValueStore.setItem(DELETION_PENDING_KEY, 'true');
+export async function markDeletionPending({ keyValueStore }: AppDependencies): Promise<void> {
+  try {
+    await keyValueStore.setItem(DELETION_PENDING_KEY, 'true');
+  } catch (error) {
+    // AsyncStorage keeps a value in memory after a failed write, and saves it with the next one.
+    await keyValueStore.multiRemove([DELETION_PENDING_KEY]).catch(() => undefined);
+    throw error;
+  }
 }
 
 export async function isDeletionPending({ keyValueStore }: AppDependencies): Promise<boolean> {
@@ -19,5 +25,9 @@ export async function deleteAllData(dependencies: AppDependencies): Promise<void
   await dependencies.notifier.cancel();
   await dependencies.backgroundScheduler.cancel();
   await publishEmptySnapshot(dependencies);
-  await dependencies.keyValueStore.multiRemove(await dependencies.keyValueStore.getAllKeys());
+
+  const { keyValueStore } = dependencies;
+  const keys = await keyValueStore.getAllKeys();
+  await keyValueStore.multiRemove(keys.filter((key) => key !== DELETION_PENDING_KEY));
+  await keyValueStore.multiRemove([DELETION_PENDING_KEY]);
 }

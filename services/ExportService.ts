@@ -24,6 +24,9 @@ interface Column {
   getCell: (reading: MorningReading, previousDay: DayActivity | undefined) => Cell;
 }
 
+/** Papa Parse's default pattern does not match text that contains a line break. */
+const FORMULA_PATTERN = /^[=+\-@\t\r]/;
+
 const UNITS: Record<InputName, string> = { hrv: 'ms', rhr: 'bpm', sleep: 'min' };
 
 const COLUMNS: Column[] = [
@@ -74,7 +77,7 @@ export function formatCsv(readings: MorningReading[], activity: DayActivity[]): 
         COLUMNS.map(({ getCell }) => getCell(reading, activityByNextDate.get(reading.date))),
       ),
     },
-    { escapeFormulae: true },
+    { escapeFormulae: FORMULA_PATTERN },
   );
 }
 

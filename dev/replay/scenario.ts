@@ -8,7 +8,8 @@ const MAX_REPORTED_ISSUES = 10;
 const timestampSchema = z
   .string()
   .datetime({ offset: true, message: 'Expected an ISO 8601 date and time with a UTC offset' })
-  .transform(Date.parse);
+  .transform(Date.parse)
+  .refine(Number.isFinite, 'Expected a UTC offset from -23:59 to +23:59');
 
 const timeZoneSchema = z.string().refine(isTimeZone, (timeZone) => ({
   message: `Expected an IANA time zone, received "${timeZone}"`,

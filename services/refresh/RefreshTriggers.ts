@@ -26,6 +26,8 @@ export function subscribeToRefreshTriggers(
     );
   }
   restartTimer();
+  // The app may have become active since launch, while nothing was subscribed.
+  store.setState({ isInForeground: appLifecycle.isInForeground() });
 
   const unsubscribers = [
     () => clearTimeout(timer),

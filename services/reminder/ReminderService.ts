@@ -1,5 +1,6 @@
 import { z } from 'zod/v3';
 
+import { addDays } from '@/scoring/calendar';
 import type { IsoDate } from '@/scoring/types';
 import { getMorningRefreshTime } from '@/scoring/wake-model';
 
@@ -8,7 +9,7 @@ import type { AppDependencies } from '../dependencies';
 import { isoDateSchema, parseJsonOrNull } from '../storage/schemas';
 import { saveJsonIfChanged } from '../storage/SettingsStore';
 import type { NotificationMessage } from './Notifier';
-import { planReminders, REMINDER_MORNINGS, type Reminder } from './ReminderPlan';
+import { planReminders, type Reminder } from './ReminderPlan';
 
 const REMINDERS_KEY = 'reminders';
 
@@ -27,14 +28,19 @@ const recordSchema = z.object({
     }),
   ),
   completedDates: z.array(isoDateSchema),
+  /** False until the notifier has accepted every entry of `scheduled`. */
+  isApplied: z.boolean(),
 });
+
+type ReminderRecord = z.infer<typeof recordSchema>;
 
 /** Brings the scheduled notifications in line with the state. `seenDate` gets no reminder. */
 export async function updateReminders(
   store: AppStore,
-  { notifier, keyValueStore, clock }: AppDependencies,
+  dependencies: AppDependencies,
   seenDate?: IsoDate,
 ): Promise<void> {
+  const { notifier, keyValueStore, clock } = dependencies;
   const notificationPermission = await notifier.getPermission();
   store.setState({ notificationPermission });
   const record = parseJsonOrNull(recordSchema, await keyValueStore.getItem(REMINDERS_KEY));
@@ -42,15 +48,17 @@ export async function updateReminders(
   const state = store.getState();
   const { nowMs, today } = readTime(clock);
   const delivered = record?.scheduled.filter(({ timeMs }) => timeMs <= nowMs) ?? [];
+  // Yesterday is kept, because a flight across the date line can make it today again.
   const completedDates = [
     ...new Set([
       ...(record?.completedDates ?? []),
       ...delivered.map(({ date }) => date),
       ...(seenDate ? [seenDate] : []),
     ]),
-  ].slice(-REMINDER_MORNINGS);
+  ].filter((date) => date >= addDays(today, -1));
 
-  const isAllowed = state.settings.isReminderEnabled && notificationPermission === 'granted';
+  const { onboarded, isReminderEnabled } = state.settings;
+  const isAllowed = onboarded && isReminderEnabled && notificationPermission === 'granted';
   const scheduled = isAllowed
     ? planReminders({
         today,
@@ -63,11 +71,24 @@ export async function updateReminders(
     : [];
 
   const undelivered = record?.scheduled.filter(({ timeMs }) => timeMs > nowMs);
-  if (JSON.stringify(scheduled) !== JSON.stringify(undelivered)) {
-    await notifier.cancel();
-    for (const { timeMs, kind } of scheduled) {
-      await notifier.scheduleAt(timeMs, REMINDER_MESSAGES[kind]);
-    }
+  if (!record?.isApplied || JSON.stringify(scheduled) !== JSON.stringify(undelivered)) {
+    await replaceNotifications({ scheduled, completedDates, isApplied: false }, dependencies);
   }
-  await saveJsonIfChanged(keyValueStore, REMINDERS_KEY, { scheduled, completedDates });
+  await saveJsonIfChanged(keyValueStore, REMINDERS_KEY, {
+    scheduled,
+    completedDates,
+    isApplied: true,
+  });
+}
+
+/** Stores `record` before scheduling, so that no failure leads to a second reminder for a date. */
+async function replaceNotifications(
+  record: ReminderRecord,
+  { notifier, keyValueStore }: AppDependencies,
+): Promise<void> {
+  await notifier.cancel();
+  await saveJsonIfChanged(keyValueStore, REMINDERS_KEY, record);
+  for (const { timeMs, kind } of record.scheduled) {
+    await notifier.scheduleAt(timeMs, REMINDER_MESSAGES[kind]);
+  }
 }

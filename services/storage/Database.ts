@@ -26,8 +26,9 @@ export async function runInTransaction(
   database: Database,
   task: () => Promise<void>,
 ): Promise<void> {
-  await database.execAsync('BEGIN');
   try {
+    // BEGIN fails if an earlier ROLLBACK did, and the ROLLBACK below then ends that transaction.
+    await database.execAsync('BEGIN');
     await task();
     await database.execAsync('COMMIT');
   } catch (error) {

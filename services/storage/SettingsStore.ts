@@ -32,6 +32,10 @@ export async function loadSettings(keyValueStore: KeyValueStore): Promise<Settin
   return settings;
 }
 
+export async function hasStoredSettings(keyValueStore: KeyValueStore): Promise<boolean> {
+  return (await keyValueStore.getItem(SETTINGS_KEY)) !== null;
+}
+
 export async function saveSettings(
   keyValueStore: KeyValueStore,
   settings: Settings,
