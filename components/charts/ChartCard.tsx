@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { COLORS, toTintColor } from '@/constants/colors';
+
+import { formatDate } from '../text/format';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { Measurement } from '../ui/Measurement';
+import { SplitRow } from '../ui/SplitRow';
+import { useSelectedIndex, type ChartSelection } from './chart-selection';
+import type { ChartSeries } from './chart-series';
+import { ChartLegend, type LegendItem } from './ChartLegend';
+import { DayChart } from './DayChart';
+
+interface ChartCardProps {
+  title: string;
+  series: ChartSeries;
+  selection: ChartSelection;
+}
+
+export function ChartCard({ title, series, selection }: ChartCardProps): ReactElement {
+  const { points, color, referenceLabel } = series;
+  const valueCount = points.filter(({ value }) => value !== null).length;
+  if (valueCount === 0) {
+    return (
+      <Card>
+        <SplitRow>
+          <AppText variant="label">{title}</AppText>
+          <AppText variant="secondary">Nothing in these {points.length} days</AppText>
+        </SplitRow>
+      </Card>
+    );
+  }
+
+  const legendItems: LegendItem[] = [];
+  if (referenceLabel !== null) {
+    legendItems.push({ symbol: 'dashes', color: COLORS.secondaryText, label: referenceLabel });
+  }
+  if (points.some(({ normalRange }) => normalRange !== null)) {
+    legendItems.push({ symbol: 'block', color: toTintColor(color), label: 'Normal range' });
+  }
+  return (
+    <Card>
+      <ChartHeader title={title} series={series} selection={selection} valueCount={valueCount} />
+      <DayChart series={series} selection={selection} />
+      {legendItems.length > 0 && <ChartLegend items={legendItems} />}
+    </Card>
+  );
+}
+
+/** Shows the period's average, or the value of the selected day. */
+function ChartHeader(props: ChartCardProps & { valueCount: number }): ReactElement {
+  const { title, series, selection, valueCount } = props;
+  const { points, unit, averageText } = series;
+  const selectedIndex = useSelectedIndex(selection, series);
+  const selected = selectedIndex < 0 ? null : points[selectedIndex];
+  return (
+    <View accessible>
+      <SplitRow>
+        <AppText variant="label">{title}</AppText>
+        <Measurement
+          variant="heading"
+          value={selected?.valueText ?? averageText}
+          unit={selected?.value === null ? '' : unit}
+        />
+      </SplitRow>
+      <SplitRow>
+        <AppText variant="secondary">{`${valueCount} of ${points.length} mornings`}</AppText>
+        <AppText variant="secondary">
+          {selected ? formatDate(selected.date, 'medium') : 'Average'}
+        </AppText>
+      </SplitRow>
+    </View>
+  );
+}

@@ -1,0 +1,125 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { COLORS } from '@/constants/colors';
+import { hasOnlyInBedSamples } from '@/scoring/sleep-checks';
+import type { InputName, MorningReading, NightSummary } from '@/scoring/types';
+
+import { REASON_ICONS, writeNoScoreMessage, writeNoScoreTitle } from '../text/no-score-text';
+import { Card } from '../ui/Card';
+import { Note } from '../ui/Note';
+import { NoticeCard } from '../ui/NoticeCard';
+import { Section } from '../ui/Section';
+import { BaselineProgress } from './BaselineProgress';
+import { InputRow } from './InputRow';
+import { InShortCard } from './InShortCard';
+import { NightTimeline } from './NightTimeline';
+import { NoScoreHero } from './NoScoreHero';
+import { ScoreHero } from './ScoreHero';
+import { VisibleSum } from './VisibleSum';
+import { WhatIfCard } from './WhatIfCard';
+
+const SLEEP_TRACKING_STEPS = [
+  'Open the Watch app on your iPhone and tap Sleep.',
+  'Turn on Track Sleep with Apple Watch.',
+  'Wear your watch to bed with the Sleep Focus on.',
+];
+
+interface MorningExplanationProps {
+  reading: MorningReading;
+  night: NightSummary;
+  isToday: boolean;
+  /** Cards to show directly below the score, or below the reason that there is none. */
+  notices?: ReactNode;
+  onOpenInput: (input: InputName) => void;
+  onOpenConfidence: () => void;
+}
+
+/** One morning's score and everything behind it, or the reason that it has no score. */
+export function MorningExplanation(props: MorningExplanationProps): ReactElement {
+  const { reading, night, onOpenInput } = props;
+  const { score, inputs, whatIfPlusHourSleep } = reading;
+  return (
+    <>
+      {score === null ? <NoScoreOverview {...props} /> : <ScoreOverview {...props} />}
+      {inputs.some(({ value }) => value !== null) && (
+        <>
+          <Section
+            title={score === null ? 'What was recorded' : 'What made it'}
+            accessory={score !== null && <VisibleSum inputs={inputs} />}
+          >
+            {inputs.map((result) => (
+              <InputRow
+                key={result.input}
+                result={result}
+                reading={reading}
+                onPress={() => onOpenInput(result.input)}
+              />
+            ))}
+            {score !== null && whatIfPlusHourSleep !== null && (
+              <WhatIfCard score={score} whatIfScore={whatIfPlusHourSleep} />
+            )}
+          </Section>
+          <Section title="HRV coverage">
+            <NightTimeline night={night} />
+          </Section>
+        </>
+      )}
+    </>
+  );
+}
+
+function ScoreOverview(props: MorningExplanationProps): ReactElement | null {
+  const { reading, isToday, notices, onOpenConfidence } = props;
+  if (reading.score === null || reading.confidence === null) return null;
+  return (
+    <>
+      <ScoreHero
+        score={reading.score}
+        confidence={reading.confidence}
+        isAnimated={isToday}
+        onOpenConfidence={onOpenConfidence}
+      />
+      {notices}
+      <InShortCard reading={reading} />
+    </>
+  );
+}
+
+function NoScoreOverview(props: MorningExplanationProps): ReactElement | null {
+  const { reading, night, notices } = props;
+  const { reasonCode, notes, inputs } = reading;
+  if (reasonCode === null) return null;
+  return (
+    <>
+      <NoScoreHero
+        icon={REASON_ICONS[reasonCode]}
+        title={writeNoScoreTitle(props)}
+        message={writeNoScoreMessage(reasonCode, props)}
+      />
+      {notices}
+      {hasOnlyInBedSamples(night) && (
+        <NoticeCard
+          icon="moon"
+          color={COLORS.sleep}
+          title="Turn on sleep tracking"
+          message="Only time in bed was recorded. Your watch records time asleep once its sleep tracking is on."
+          steps={SLEEP_TRACKING_STEPS}
+        />
+      )}
+      {notes.length > 0 && reasonCode !== 'sleepOutsideWindow' && (
+        <Card>
+          {notes.map((note) => (
+            <Note key={note} text={note} />
+          ))}
+        </Card>
+      )}
+      {reasonCode === 'insufficientBaseline' && (
+        <Section title="Your baseline">
+          {inputs.map((result) => (
+            <BaselineProgress key={result.input} result={result} />
+          ))}
+        </Section>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import { INPUT_LABELS } from '@/scoring/reading-text';
+import type { Band, InputResult, MorningReading } from '@/scoring/types';
+
+import { formatInputValue, formatPoints } from './format';
+
+export const BAND_LABELS: Record<Band, string> = {
+  above: 'Above your normal range',
+  normal: 'In your normal range',
+  below: 'Below your normal range',
+};
+
+/** Names the line that `result` is compared with. */
+export function writeComparison(result: InputResult, { sleepTargetMin }: MorningReading): string {
+  const { input, baseline } = result;
+  if (input === 'sleep') {
+    const target = `Target ${formatInputValue(result, sleepTargetMin)}`;
+    return baseline === null ? target : `${target} · usual ${formatInputValue(result, baseline)}`;
+  }
+  return baseline === null ? 'No baseline yet' : `Baseline ${formatInputValue(result, baseline)}`;
+}
+
+export function writeInputAccessibilityLabel(result: InputResult, reading: MorningReading): string {
+  const { input, value, deviationZ, band, wholePoints, minPoints, maxPoints } = result;
+  const range = `${formatPoints(minPoints)} to ${formatPoints(maxPoints)}`;
+  return [
+    `${INPUT_LABELS[input]} ${value === null ? 'not recorded' : formatInputValue(result, value)}`,
+    ...(deviationZ === null ? [] : [BAND_LABELS[band]]),
+    writeComparison(result, reading),
+    ...(reading.state === 'scored'
+      ? [`${formatPoints(wholePoints)} points, in a range of ${range}`]
+      : []),
+  ].join('. ');
+}

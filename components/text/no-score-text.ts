@@ -1,0 +1,77 @@
+import type { IconName } from '@/constants/inputs';
+import { MIN_BASELINE_NIGHTS } from '@/scoring/constants';
+import { getInputValues } from '@/scoring/night-summary';
+import { formatCount, formatDuration } from '@/scoring/reading-text';
+import { hasOnlyEveningSleep, hasOnlyInBedSamples, hasReliableSleep } from '@/scoring/sleep-checks';
+import type { MorningReading, NightSummary, ReasonCode } from '@/scoring/types';
+
+export const REASON_ICONS: Record<ReasonCode, IconName> = {
+  insufficientBaseline: 'hourglass-outline',
+  missingAllInputs: 'watch-outline',
+  missingHrvAndRhr: 'pulse-outline',
+  missingSleep: 'moon-outline',
+  sleepOutsideWindow: 'partly-sunny-outline',
+  insufficientWearTime: 'battery-dead-outline',
+};
+
+export interface NoScoreContext {
+  reading: MorningReading;
+  night: NightSummary;
+  /** Only today's text says what to do next. */
+  isToday: boolean;
+}
+
+export function writeNoScoreTitle({ reading: { summary }, isToday }: NoScoreContext): string {
+  const reason = `${summary[0].toLowerCase()}${summary.slice(1)}`;
+  return `${isToday ? 'No score today' : 'No score'} –\n${reason}`;
+}
+
+export function writeNoScoreMessage(reasonCode: ReasonCode, context: NoScoreContext): string {
+  const [fact, nextStep] = writeSentences(reasonCode, context);
+  return context.isToday ? `${fact} ${nextStep}`.trim() : fact;
+}
+
+function writeSentences(reasonCode: ReasonCode, context: NoScoreContext): [string, string] {
+  const { night } = context;
+  const syncStep = 'If you wore your watch, keep it near your iPhone and pull down to refresh.';
+  switch (reasonCode) {
+    case 'insufficientBaseline':
+      return [writeBaselineSentence(context), ''];
+    case 'missingAllInputs':
+      return ['Health has no HRV, resting HR or sleep for this night.', syncStep];
+    case 'missingHrvAndRhr':
+      return ['Health has your sleep, but a score also needs HRV or resting HR.', syncStep];
+    case 'missingSleep':
+      if (hasOnlyInBedSamples(night)) return ['Health has time in bed, but no time asleep.', ''];
+      if (hasOnlyEveningSleep(night)) return ['So far, Health has only an evening nap.', syncStep];
+      return ['Health has no sleep between the evening and noon.', syncStep];
+    case 'sleepOutsideWindow':
+      return [
+        `You slept ${formatDuration(night.sleepAfterWindowMin)} after noon and only ${formatDuration(night.sleep?.minutes ?? 0)} before it, so a score would miss most of your sleep.`,
+        'Scores return with your next night’s sleep.',
+      ];
+    case 'insufficientWearTime':
+      return [
+        'Your watch stopped recording for part of the night, so your sleep may look shorter than it was.',
+        'Charge it before bed to record the whole night.',
+      ];
+  }
+}
+
+function writeBaselineSentence({ reading, night, isToday }: NoScoreContext): string {
+  if (!isToday || reading.inputs.every(({ baselineNights }) => baselineNights === 0)) {
+    return `Dawnline needs ${MIN_BASELINE_NIGHTS} nights of HRV, resting HR and sleep to learn your normal.`;
+  }
+  const nights = formatCount(countNightsUntilScore(reading, night), 'more night');
+  return `Wear your watch to bed for ${nights} and your score appears.`;
+}
+
+/** Last night joins the baseline tomorrow, and the night that is scored must follow a full one. */
+function countNightsUntilScore(reading: MorningReading, night: NightSummary): number {
+  const values = getInputValues(night);
+  const counts = reading.inputs.map(({ input, baselineNights }) => {
+    const hasValue = input === 'sleep' ? hasReliableSleep(night) : values[input] !== null;
+    return baselineNights + Number(hasValue);
+  });
+  return MIN_BASELINE_NIGHTS - Math.min(...counts) + 1;
+}

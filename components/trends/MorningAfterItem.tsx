@@ -1,0 +1,57 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { COLORS } from '@/constants/colors';
+import { SPACING } from '@/constants/spacing';
+import type { MorningAfterRow } from '@/services/storage/ActivityRepository';
+
+import { formatDate, formatNumber, MISSING_VALUE } from '../text/format';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { Measurement } from '../ui/Measurement';
+
+/** It has no colour or comment, because active energy is context and is never interpreted. */
+export const MorningAfterItem = memo(function MorningAfterItem(row: MorningAfterRow): ReactElement {
+  const { date, activeKcal, wornHours, blank, nextMorningScore } = row;
+  const energy = activeKcal === null ? null : formatNumber(activeKcal);
+  const accessibilityLabel = [
+    formatDate(date, 'long'),
+    energy === null ? 'No active energy shown' : `${energy} kilocalories`,
+    ...(blank ? [`Watch worn for ${wornHours} hours`] : []),
+    nextMorningScore === null ? 'No score next morning' : `Next morning ${nextMorningScore}`,
+  ].join('. ');
+  return (
+    <Card accessibilityLabel={accessibilityLabel} style={styles.card}>
+      <View style={styles.day}>
+        <AppText variant="secondary">{formatDate(date, 'medium')}</AppText>
+        <Measurement value={energy ?? MISSING_VALUE} unit={energy === null ? '' : 'kcal'} />
+      </View>
+      <Icon name="arrow-forward" size={16} />
+      <View style={styles.morning}>
+        <AppText variant="secondary" style={styles.endAligned}>
+          Next morning
+        </AppText>
+        {nextMorningScore === null ? (
+          <AppText color={COLORS.secondaryText}>No score</AppText>
+        ) : (
+          <AppText variant="value" isTabular>
+            {nextMorningScore}
+          </AppText>
+        )}
+      </View>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginBottom: SPACING.tile,
+    paddingVertical: SPACING.content,
+  },
+  day: { flex: 1 },
+  morning: { flex: 1, alignItems: 'flex-end' },
+  endAligned: { textAlign: 'right' },
+});
