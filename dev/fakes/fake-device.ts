@@ -1,5 +1,5 @@
-import { sha256 } from '@noble/hashes/sha2';
-import { bytesToHex } from '@noble/hashes/utils';
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 
 import type { AppDependencies } from '@/services/dependencies';
 import type { DatabaseFile } from '@/services/storage/Database';
@@ -46,7 +46,7 @@ export function createFakeDevice(options: FakeDeviceOptions): FakeDevice {
     backgroundScheduler: new FakeBackgroundScheduler(),
     fileSharer: new MemoryFileSharer(),
     haptics: { playSuccess() {}, playError() {}, playSelection() {} },
-    computeSha256: async (text) => bytesToHex(sha256(text)),
+    computeSha256: async (text) => bytesToHex(sha256(utf8ToBytes(text))),
     openSystemSettings: async () => undefined,
     requestConfirmation: async () => false,
     TimePicker: () => null,
