@@ -3,7 +3,7 @@ import { group, max, mean, sum } from 'd3-array';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '@/scoring/calendar';
 import { sliceByStart } from '@/scoring/intervals';
 import { isValidSample } from '@/scoring/sample-index';
-import type { Sample, SampleType } from '@/scoring/types';
+import type { Interval, Sample, SampleType } from '@/scoring/types';
 import type { Clock } from '@/services/dependencies';
 import { DeviceLockedError, type HealthSource } from '@/services/refresh/HealthSource';
 
@@ -31,7 +31,11 @@ export class FakeHealthSource implements HealthSource {
 
   setSamples(samples: TimedSample[]): void {
     this.seriesByType.clear();
-    for (const [type, typeSamples] of group(samples, (sample) => sample.type)) {
+    // An invalid sample would spoil the sum of its hour. Those of other types reach the scorer.
+    const usableSamples = samples.filter(
+      (sample) => !isHourlyType(sample.type) || isValidSample(sample),
+    );
+    for (const [type, typeSamples] of group(usableSamples, (sample) => sample.type)) {
       this.seriesByType.set(type, {
         samples: typeSamples.sort(compareSamples),
         maxDurationMs: Math.max(0, max(typeSamples, ({ start, end }) => end - start) ?? 0),
@@ -61,8 +65,7 @@ export class FakeHealthSource implements HealthSource {
       start: start - series.maxDurationMs,
       end,
     }).filter((sample) => sample.end >= start && isVisible(sample, nowMs));
-    const isHourly = type === 'activeEnergy' || type === 'heartRate';
-    return isHourly ? this.groupByLocalHour(type, samples) : samples;
+    return isHourlyType(type) ? this.groupByLocalHour(type, samples) : samples;
   }
 
   subscribe(type: SampleType, onChange: () => void): () => void {
@@ -73,29 +76,38 @@ export class FakeHealthSource implements HealthSource {
 
   /** Imitates a HealthKit statistics query. `samples` must be sorted by `compareSamples`. */
   private groupByLocalHour(type: SampleType, samples: Sample[]): Sample[] {
-    const distinctSamples = samples.filter(
-      (sample, index) =>
-        isValidSample(sample) && (index === 0 || compareSamples(samples[index - 1], sample) !== 0),
-    );
-    const hours = group(distinctSamples, ({ start }) => {
-      const offsetMs = this.clock.getUtcOffsetMin(start) * MS_PER_MINUTE;
-      return Math.floor((start + offsetMs) / MS_PER_HOUR) * MS_PER_HOUR - offsetMs;
+    const hours: (Interval & { values: number[] })[] = [];
+    samples.forEach((sample, index) => {
+      if (index > 0 && compareSamples(samples[index - 1], sample) === 0) return;
+      const hour = hours.at(-1);
+      if (hour && sample.start < hour.end) hour.values.push(sample.value);
+      else hours.push({ values: [sample.value], ...this.getLocalHour(sample.start) });
     });
     const aggregate = type === 'activeEnergy' ? sum : mean;
-    return [...hours].map(([start, hourSamples]) => ({
+    return hours.map(({ start, end, values }) => ({
       id: `${type}-${start}`,
       type,
       start,
-      end: start + MS_PER_HOUR,
-      value: aggregate(hourSamples.map(({ value }) => value)) ?? 0,
+      end,
+      value: aggregate(values) ?? 0,
       source: 'Apple Health',
     }));
+  }
+
+  private getLocalHour(timestampMs: number): Interval {
+    const offsetMs = this.clock.getUtcOffsetMin(timestampMs) * MS_PER_MINUTE;
+    const start = Math.floor((timestampMs + offsetMs) / MS_PER_HOUR) * MS_PER_HOUR - offsetMs;
+    return { start, end: start + MS_PER_HOUR };
   }
 }
 
 interface SampleSeries {
   samples: TimedSample[];
   maxDurationMs: number;
+}
+
+function isHourlyType(type: SampleType): boolean {
+  return type === 'activeEnergy' || type === 'heartRate';
 }
 
 function isVisible({ end, createdAt, deletedAt }: TimedSample, nowMs: number): boolean {

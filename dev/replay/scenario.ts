@@ -1,19 +1,26 @@
-import { z } from 'zod/v3';
+// Zod 4 parses a large scenario many times faster than Zod 3, which the app uses for its size.
+import { z } from 'zod';
+import type { ZodType as AppSchema } from 'zod/v3';
 
 import { SAMPLE_TYPES, SLEEP_STAGES } from '@/scoring/types';
 import { settingsSchema } from '@/services/storage/settings';
 
 const MAX_REPORTED_ISSUES = 10;
 
+// z.iso.datetime() alone refuses a space for the T, an offset without a colon, and no seconds.
 const timestampSchema = z
   .string()
-  .datetime({ offset: true, message: 'Expected an ISO 8601 date and time with a UTC offset' })
-  .transform(Date.parse)
-  .refine(Number.isFinite, 'Expected a UTC offset from -23:59 to +23:59');
+  .overwrite((text) => text.replace(' ', 'T'))
+  .overwrite((text) => text.replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
+  .overwrite((text) => text.replace(/(T\d\d:\d\d)([Z+-])/, '$1:00$2'))
+  .check(
+    z.iso.datetime({ offset: true, error: 'Expected an ISO 8601 date and time with a UTC offset' }),
+  )
+  .transform(Date.parse);
 
-const timeZoneSchema = z.string().refine(isTimeZone, (timeZone) => ({
-  message: `Expected an IANA time zone, received "${timeZone}"`,
-}));
+const timeZoneSchema = z.string().refine(isTimeZone, {
+  error: ({ input }) => `Expected an IANA time zone, received "${input}"`,
+});
 
 const sampleSchema = z
   .object({
@@ -21,7 +28,8 @@ const sampleSchema = z
     type: z.enum(SAMPLE_TYPES),
     start: timestampSchema,
     end: timestampSchema,
-    value: z.number(),
+    // JSON.parse turns 1e999 into Infinity, which z.number() refuses and scoring must discard.
+    value: z.union([z.number(), z.literal([Infinity, -Infinity])], 'Expected a number'),
     source: z.string(),
     stage: allowAbsence(z.enum(SLEEP_STAGES)),
     createdAt: allowAbsence(timestampSchema),
@@ -29,22 +37,22 @@ const sampleSchema = z
   })
   .refine(({ type, stage }) => type !== 'sleep' || stage !== undefined, {
     path: ['stage'],
-    message: 'Required when type is "sleep"',
+    error: 'Required when type is "sleep"',
   });
 
 const refreshSchema = z.object({
   refreshAt: timestampSchema,
   timeZone: allowAbsence(timeZoneSchema),
-  sleepTargetMin: allowAbsence(settingsSchema.shape.sleepTargetMin),
+  sleepTargetMin: allowAbsence(adaptSchema(settingsSchema.shape.sleepTargetMin)),
   /** Null removes the reset. */
-  baselineResetAt: settingsSchema.shape.baselineResetAt.optional(),
+  baselineResetAt: adaptSchema(settingsSchema.shape.baselineResetAt).optional(),
   isDeviceLocked: allowAbsence(z.boolean()),
 });
 
 const scenarioSchema = z.object({
   timeZone: timeZoneSchema,
-  sleepTargetMin: allowAbsence(settingsSchema.shape.sleepTargetMin),
-  notBefore: allowAbsence(settingsSchema.shape.notBefore),
+  sleepTargetMin: allowAbsence(adaptSchema(settingsSchema.shape.sleepTargetMin)),
+  notBefore: allowAbsence(adaptSchema(settingsSchema.shape.notBefore)),
   samples: z.array(sampleSchema),
   refreshes: z.array(refreshSchema).min(1),
 });
@@ -55,19 +63,36 @@ export type ScenarioRefresh = Scenario['refreshes'][number];
 
 /** Throws an error that names each malformed field. */
 export function parseScenario(json: string): Scenario {
-  const result = scenarioSchema.safeParse(JSON.parse(json));
+  const result = scenarioSchema.safeParse(parseJson(json));
   if (result.success) return result.data;
   const lines = result.error.issues
     .slice(0, MAX_REPORTED_ISSUES)
-    .map(({ path, message }) => `${formatPath(path)}: ${message}`);
+    .map(({ path, message }) => `${z.core.toDotPath(path) || 'scenario'}: ${message}`);
   throw new Error(lines.join('\n'));
 }
 
+function parseJson(json: string): unknown {
+  try {
+    return JSON.parse(json);
+  } catch (error) {
+    throw new Error(`scenario: Expected JSON. ${String(error)}`, { cause: error });
+  }
+}
+
 /** Treats null like a missing field. */
-function allowAbsence<Output, Input>(
-  schema: z.ZodType<Output, z.ZodTypeDef, Input>,
-): z.ZodType<Output | undefined, z.ZodTypeDef, Input | null | undefined> {
-  return schema.nullish().transform((value) => value ?? undefined);
+function allowAbsence<Output>(
+  schema: z.ZodType<Output>,
+): z.ZodOptional<z.ZodType<Output | undefined>> {
+  return schema
+    .nullable()
+    .transform((value) => value ?? undefined)
+    .optional();
+}
+
+function adaptSchema<Value>(schema: AppSchema<Value>): z.ZodType<Value> {
+  return z.custom<Value>((value) => schema.safeParse(value).success, {
+    error: ({ input }) => schema.safeParse(input).error?.issues[0].message,
+  });
 }
 
 function isTimeZone(timeZone: string): boolean {
@@ -77,9 +102,4 @@ function isTimeZone(timeZone: string): boolean {
   } catch {
     return false;
   }
-}
-
-function formatPath(path: (string | number)[]): string {
-  const text = path.map((key) => (typeof key === 'number' ? `[${key}]` : `.${key}`)).join('');
-  return text.slice(1) || 'scenario';
 }

@@ -26,15 +26,30 @@ test.each([
   expect(() => parseScenario(formatScenario(fields))).toThrow(`${path}: `);
 });
 
+test('names the cause for text that is not JSON', () => {
+  expect(() => parseScenario('{"timeZone":')).toThrow('Expected JSON');
+});
+
 test('ignores other fields', () => {
   expect(parseScenario(formatScenario({ title: 'A title' }))).toEqual(
     parseScenario(formatScenario()),
   );
 });
 
-test('accepts a UTC offset in a timestamp', () => {
-  const json = formatScenario({ refreshes: [{ refreshAt: '2026-03-10T08:00:00+05:30' }] });
+test.each([
+  '2026-03-10T02:30:00.000Z',
+  '2026-03-10T02:30Z',
+  '2026-03-10 02:30:00Z',
+  '2026-03-10T08:00:00+05:30',
+  '2026-03-10T08:00+0530',
+])('accepts the timestamp %s', (refreshAt) => {
+  const json = formatScenario({ refreshes: [{ refreshAt }] });
   expect(parseScenario(json).refreshes[0].refreshAt).toBe(Date.UTC(2026, 2, 10, 2, 30));
+});
+
+test('accepts a value that is not finite, which scoring discards', () => {
+  const json = formatScenario().replace('"value":50', '"value":1e999');
+  expect(parseScenario(json).samples[0].value).toBe(Infinity);
 });
 
 test('accepts a sample that scoring discards', () => {
