@@ -2,7 +2,7 @@ import { groups } from 'd3-array';
 import { useCallback, useState, type ReactElement } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
 
-import { formatDate, MISSING_VALUE } from '@/components/text/format';
+import { formatDate } from '@/components/text/format';
 import { MorningAfterItem } from '@/components/trends/MorningAfterItem';
 import { AppText } from '@/components/ui/AppText';
 import { PageIntro } from '@/components/ui/PageIntro';
@@ -61,7 +61,7 @@ export default function MorningAfterScreen(): ReactElement {
       )}
       ListHeaderComponent={
         <AppText variant="secondary">
-          {`For context only: active energy is never part of your score. A day shows ${MISSING_VALUE} when your watch was worn for under ${MIN_WORN_HOURS_PER_DAY} hours.`}
+          {`For context only: active energy is never part of your score. A day with under ${MIN_WORN_HOURS_PER_DAY} hours of wear is left blank.`}
         </AppText>
       }
       onEndReached={() => setRowLimit(rows.length + PAGE_SIZE)}

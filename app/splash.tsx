@@ -5,7 +5,12 @@ import { Image, StyleSheet, View } from 'react-native';
 export default function SplashScreen(): ReactElement {
   return (
     <View style={styles.screen}>
-      <Image alt="Dawnline" source={require('@/assets/images/splash.png')} style={styles.mark} />
+      <Image
+        accessible
+        aria-label="Dawnline"
+        source={require('@/assets/images/splash.png')}
+        style={styles.mark}
+      />
     </View>
   );
 }

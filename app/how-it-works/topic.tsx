@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ARTICLES } from '@/components/articles/articles';
-import { CITATIONS } from '@/components/articles/citations';
 import { AppText } from '@/components/ui/AppText';
 import { LinkTile } from '@/components/ui/LinkTile';
 import { PageIntro } from '@/components/ui/PageIntro';
@@ -35,7 +34,7 @@ export default function TopicScreen({ navigation, route }: ScreenProps<'Topic'>)
         icon="library"
         color={COLORS.worse}
         title="Sources"
-        subtitle={citationIds.map((id) => CITATIONS[id].label).join(' · ')}
+        subtitle={`${citationIds.length} papers behind this page`}
         onPress={() => navigation.navigate('Sources', { topic })}
       />
     </Screen>

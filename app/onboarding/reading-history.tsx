@@ -1,12 +1,9 @@
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { EmptyRing } from '@/components/morning/ScoreRing';
-import { OnboardingPage } from '@/components/onboarding/OnboardingPage';
+import { SunrisePage } from '@/components/onboarding/SunrisePage';
 import { SAVE_FAILED_MESSAGE } from '@/components/text/failure-text';
 import { Button } from '@/components/ui/Button';
-import { Icon } from '@/components/ui/Icon';
-import { COLORS } from '@/constants/colors';
+import { Note } from '@/components/ui/Note';
 import { useAppController } from '@/hooks/useAppController';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { REFRESH_NIGHTS } from '@/scoring/constants';
@@ -22,29 +19,22 @@ export default function ReadingHistoryScreen(props: ScreenProps<'ReadingHistory'
   useEffect(() => void completeOnMount(), []);
 
   return (
-    <OnboardingPage
+    <SunrisePage
       step="ReadingHistory"
-      title={hasFailed ? 'Setup didn’t finish' : 'Reading your history'}
-      message={
-        hasFailed
-          ? SAVE_FAILED_MESSAGE
-          : `Dawnline is learning your normal from your last ${REFRESH_NIGHTS} nights, right here on your iPhone.`
+      title="Reading your history"
+      message={`Dawnline is learning your normal from your last ${REFRESH_NIGHTS} nights, right here on your iPhone.`}
+      footnote="This takes a few seconds."
+      footer={
+        <>
+          {hasFailed && <Note isError text={SAVE_FAILED_MESSAGE} />}
+          <Button
+            variant={hasFailed ? 'primary' : 'secondary'}
+            label={hasFailed ? 'Try again' : 'Reading Health…'}
+            onPress={run}
+            isBusy={!hasFailed}
+          />
+        </>
       }
-      footer={hasFailed && <Button label="Try again" onPress={run} />}
-    >
-      <View style={styles.progress}>
-        <EmptyRing>
-          {hasFailed ? (
-            <Icon name="warning-outline" color={COLORS.worse} size={52} />
-          ) : (
-            <ActivityIndicator size="large" color={COLORS.morning} aria-label="Reading Health" />
-          )}
-        </EmptyRing>
-      </View>
-    </OnboardingPage>
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  progress: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingBottom: 96 },
-});

@@ -131,7 +131,7 @@ export function OwnNightIllustration(): ReactElement | null {
   return (
     <>
       <NightTimeline night={night} />
-      <AppText variant="caption">{`Your night before ${formatDate(night.date, 'long')}`}</AppText>
+      <AppText variant="caption">{`Your own night, ending on ${formatDate(night.date, 'long')}`}</AppText>
     </>
   );
 }

@@ -21,7 +21,7 @@ import { INPUT_ARTICLES, NIGHT_HOURS } from './input-articles';
 
 const SCORE_ARTICLE: Article = {
   title: 'Score',
-  subtitle: 'How three inputs become one number',
+  subtitle: 'Three inputs, one number',
   icon: 'speedometer',
   color: COLORS.better,
   sections: [
@@ -51,7 +51,7 @@ const SCORE_ARTICLE: Article = {
       heading: 'When it can change',
       paragraphs: [
         `Until ${formatTime(WINDOW_END_TIME)}, the score follows new data from your watch, and a note tells you what changed. It is final once Dawnline has read the whole night.`,
-        `Without ${MIN_BASELINE_NIGHTS} nights of baseline, without sleep, or without both HRV and resting HR, there is no score. Dawnline says why, and never fills in a number.`,
+        `Without ${MIN_BASELINE_NIGHTS} nights of baseline, without sleep, or with neither HRV nor resting HR, there is no score. Dawnline says why, and never fills in a number.`,
       ],
     },
   ],
@@ -84,8 +84,8 @@ const CONFIDENCE_ARTICLE: Article = {
 
 const COVERAGE_ARTICLE: Article = {
   title: 'Coverage',
-  subtitle: 'How much of the night was measured',
-  icon: 'scan',
+  subtitle: 'How much HRV was measured',
+  icon: 'stats-chart',
   color: COLORS.morning,
   sections: [
     {

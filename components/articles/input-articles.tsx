@@ -46,7 +46,7 @@ export const INPUT_ARTICLES: Record<InputName, Article> = {
         heading: 'How it is scored',
         paragraphs: [
           `Each step above your baseline adds ${POINTS_PER_Z.hrv} points and each step below takes ${POINTS_PER_Z.hrv}, ${writeLimits('hrv')}. ${STEP_DEFINITION}`,
-          'Counting higher as better is a simplification. In athletes, unusual rises have also come with poor recovery from training.',
+          'Counting higher as better is a simplification. In elite athletes, rises have also come with poor adaptation to training.',
         ],
         Illustration: () => <HeartPointsIllustration input="hrv" />,
       },

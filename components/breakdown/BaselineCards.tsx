@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { INPUT_APPEARANCES } from '@/constants/inputs';
 import { SPACING } from '@/constants/spacing';
+import { formatDuration } from '@/scoring/reading-text';
 import type { InputResult } from '@/scoring/types';
 
 import { BaselineProgress } from '../morning/BaselineProgress';
-import { formatInputNumber } from '../text/format';
+import { formatInputNumber, formatNumber, toDisplayValue } from '../text/format';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Measurement } from '../ui/Measurement';
@@ -26,12 +27,23 @@ export function BaselineCards({ result }: { result: InputResult }): ReactElement
       />
       <MetricCard
         title="Normal range"
-        value={`${formatInputNumber(result, normalRange.min)}–${formatInputNumber(result, normalRange.max)}`}
+        value={formatRange(result, normalRange)}
         unit={unit}
-        caption="From your own nights"
+        caption={
+          input === 'sleep'
+            ? `${formatDuration(normalRange.min)} – ${formatDuration(normalRange.max)}`
+            : 'From your own nights'
+        }
       />
     </View>
   );
+}
+
+/** A bound that would round to the displayed value gets tenths, so that the band makes sense. */
+function formatRange(result: InputResult, { min, max }: { min: number; max: number }): string {
+  const bounds = [min, max].map((bound) => formatInputNumber(result, bound));
+  if (!bounds.includes(formatInputNumber(result, result.value))) return bounds.join('–');
+  return [min, max].map((bound) => formatNumber(toDisplayValue(result.input, bound), 1)).join('–');
 }
 
 interface MetricCardProps {

@@ -26,7 +26,7 @@ export function BreakdownHero({ result, night }: BreakdownHeroProps): ReactEleme
   const { input, value, deviationZ, band } = result;
   const { icon, color, unit } = INPUT_APPEARANCES[input];
   if (value === null) {
-    const message = `Health has no ${INPUT_NOUNS[input]} for the night before ${formatDate(night.date, 'long')}.`;
+    const message = `Dawnline found no ${INPUT_NOUNS[input]} for the morning of ${formatDate(night.date, 'long')}.`;
     return <PageIntro icon={icon} color={color} title="Not recorded" message={message} />;
   }
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { TENTHS_FRACTION } from '@/scoring/constants';
 import { getDecimalCount } from '@/scoring/interpretation';
-import { formatDuration, INPUT_LABELS } from '@/scoring/reading-text';
+import { formatDuration } from '@/scoring/reading-text';
 import type { InputResult, MorningReading } from '@/scoring/types';
 
 import { PointsBar, PointsText } from '../morning/Points';
@@ -28,7 +28,7 @@ export function PointsCard({ result, reading }: PointsCardProps): ReactElement {
           {reading.state === 'scored' && <PointsText points={points} decimalCount={1} />}
         </SplitRow>
         <AppText variant="secondary">
-          {`${INPUT_LABELS[input]} can move your score from ${formatPoints(minPoints)} to ${formatPoints(maxPoints)}.`}
+          {`It can move your score from ${formatPoints(minPoints)} to ${formatPoints(maxPoints)}.`}
         </AppText>
       </View>
       <PointsBar input={input} points={points} isStandalone />

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { COLORS, toTintColor } from '@/constants/colors';
-
 import { formatDate } from '../text/format';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
@@ -10,7 +8,7 @@ import { Measurement } from '../ui/Measurement';
 import { SplitRow } from '../ui/SplitRow';
 import { useSelectedIndex, type ChartSelection } from './chart-selection';
 import type { ChartSeries } from './chart-series';
-import { ChartLegend, type LegendItem } from './ChartLegend';
+import { SeriesLegend } from './ChartLegend';
 import { DayChart } from './DayChart';
 
 interface ChartCardProps {
@@ -20,7 +18,7 @@ interface ChartCardProps {
 }
 
 export function ChartCard({ title, series, selection }: ChartCardProps): ReactElement {
-  const { points, color, referenceLabel } = series;
+  const { points } = series;
   const valueCount = points.filter(({ value }) => value !== null).length;
   if (valueCount === 0) {
     return (
@@ -33,18 +31,11 @@ export function ChartCard({ title, series, selection }: ChartCardProps): ReactEl
     );
   }
 
-  const legendItems: LegendItem[] = [];
-  if (referenceLabel !== null) {
-    legendItems.push({ symbol: 'dashes', color: COLORS.secondaryText, label: referenceLabel });
-  }
-  if (points.some(({ normalRange }) => normalRange !== null)) {
-    legendItems.push({ symbol: 'block', color: toTintColor(color), label: 'Normal range' });
-  }
   return (
     <Card>
       <ChartHeader title={title} series={series} selection={selection} valueCount={valueCount} />
       <DayChart series={series} selection={selection} />
-      {legendItems.length > 0 && <ChartLegend items={legendItems} />}
+      <SeriesLegend series={series} />
     </Card>
   );
 }

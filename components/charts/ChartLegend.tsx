@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { COLORS, toTintColor } from '@/constants/colors';
 import { SPACING } from '@/constants/spacing';
 
 import { AppText } from '../ui/AppText';
+import type { ChartSeries } from './chart-series';
 
-export interface LegendItem {
+interface LegendItem {
   symbol: 'dashes' | 'block' | 'dot' | 'hollowDot';
   color: string;
   label: string;
@@ -22,6 +24,19 @@ export function ChartLegend({ items }: { items: LegendItem[] }): ReactElement {
       ))}
     </View>
   );
+}
+
+/** Labels the reference line and the normal range of `series`, where it has them. */
+export function SeriesLegend({ series }: { series: ChartSeries }): ReactElement | null {
+  const { points, color, referenceLabel } = series;
+  if (referenceLabel === null) return null;
+  const items: LegendItem[] = [
+    { symbol: 'dashes', color: COLORS.secondaryText, label: referenceLabel },
+  ];
+  if (points.some(({ normalRange }) => normalRange !== null)) {
+    items.push({ symbol: 'block', color: toTintColor(color), label: 'Normal range' });
+  }
+  return <ChartLegend items={items} />;
 }
 
 function LegendSymbol({ symbol, color }: LegendItem): ReactElement {

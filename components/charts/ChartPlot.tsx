@@ -22,7 +22,7 @@ interface PlotProps {
 
 /** Everything in a chart that does not depend on the selection. */
 export function ChartPlot({ series, geometry }: PlotProps): ReactElement {
-  const Marks = series.mark === 'bars' ? BarMarks : LineMarks;
+  const hasBars = series.mark === 'bars';
   // Each day's reference spans that day's whole width, so a change is drawn as a step.
   const edges = series.points.flatMap((point, index) => [
     { ...point, x: index * geometry.dayWidth },
@@ -42,15 +42,16 @@ export function ChartPlot({ series, geometry }: PlotProps): ReactElement {
     <Svg width={geometry.width} height={geometry.height}>
       <Axes series={series} geometry={geometry} />
       <Path d={getRangePath(edges) ?? ''} fill={toTintColor(series.color)} />
+      {hasBars && <BarMarks series={series} geometry={geometry} />}
       <Path
         testID="reference-line"
         d={getReferencePath(edges) ?? ''}
-        stroke={COLORS.secondaryText}
+        stroke={hasBars ? COLORS.text : COLORS.secondaryText}
         strokeWidth={1.25}
         strokeDasharray="4 4"
         fill="none"
       />
-      <Marks series={series} geometry={geometry} />
+      {!hasBars && <LineMarks series={series} geometry={geometry} />}
     </Svg>
   );
 }

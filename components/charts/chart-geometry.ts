@@ -1,4 +1,4 @@
-import { extent } from 'd3-array';
+import { extent, range } from 'd3-array';
 import { scaleLinear, type ScaleLinear } from 'd3-scale';
 
 import { clampValue } from '@/scoring/statistics';
@@ -8,7 +8,8 @@ import type { ChartSeries } from './chart-series';
 const PLOT_TOP = 8;
 const X_AXIS_HEIGHT = 26;
 const Y_AXIS_WIDTH = 28;
-const Y_TICK_COUNT = 3;
+const Y_TICK_COUNT = 4;
+const BAR_TICK_STEP = 4;
 /** The space above and below the data, as a share of its span. */
 const Y_PADDING_FRACTION = 0.12;
 
@@ -44,8 +45,14 @@ export function createChartGeometry(
     getX: (index) => (index + 0.5) * dayWidth,
     getY,
     findIndex: (x) => clampValue(Math.floor(x / dayWidth), 0, series.points.length - 1),
-    yTicks: hasYAxis ? getY.ticks(Y_TICK_COUNT).filter(Number.isInteger) : [],
+    yTicks: hasYAxis ? listYTicks(series, getY) : [],
   };
+}
+
+function listYTicks({ mark }: ChartSeries, getY: ScaleLinear<number, number>): number[] {
+  return mark === 'bars'
+    ? range(0, getY.domain()[1], BAR_TICK_STEP)
+    : getY.ticks(Y_TICK_COUNT).filter(Number.isInteger);
 }
 
 function getYDomain({ points, mark }: ChartSeries): [number, number] {

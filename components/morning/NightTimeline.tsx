@@ -39,7 +39,8 @@ export function NightTimeline({ night }: { night: NightSummary }): ReactElement 
 
   const title = hrv ? formatCount(readings.length, 'reading') : 'No readings';
   const asleepCount = readings.filter(({ isAsleep }) => isAsleep).length;
-  const detail = hrv && `${asleepCount} while asleep · ${formatDuration(hrv.coverageMin)} measured`;
+  const asleepText = sleep ? `${asleepCount} while asleep · ` : '';
+  const detail = hrv && `${asleepText}${formatDuration(hrv.coverageMin)} measured`;
   const sleepLabel = sleep ? `${formatDuration(sleep.minutes)} asleep` : 'No sleep';
   const [startLabel, midnightLabel, morningLabel, endLabel] = listTimeLabels(window);
   const innerLabels = [midnightLabel, morningLabel].filter(
@@ -86,13 +87,15 @@ export function NightTimeline({ night }: { night: NightSummary }): ReactElement 
           <AxisLabel x={width} y={HEIGHT - 2} anchor="end" text={endLabel.text} />
         </Svg>
       </View>
-      <ChartLegend
-        items={[
-          { symbol: 'block', color: COLORS.sleep, label: 'Sleep' },
-          { symbol: 'dot', color: COLORS.hrv, label: 'HRV asleep' },
-          { symbol: 'hollowDot', color: COLORS.hrv, label: 'HRV awake' },
-        ]}
-      />
+      {sleep && (
+        <ChartLegend
+          items={[
+            { symbol: 'block', color: COLORS.sleep, label: 'Sleep' },
+            { symbol: 'dot', color: COLORS.hrv, label: 'HRV asleep' },
+            { symbol: 'hollowDot', color: COLORS.hrv, label: 'HRV awake' },
+          ]}
+        />
+      )}
     </Card>
   );
 }

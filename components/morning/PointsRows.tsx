@@ -8,7 +8,7 @@ import { AppText } from '../ui/AppText';
 import { PointsFill, PointsText } from './Points';
 
 /** Keeps a fraction of a point from filling the whole bar. */
-const MIN_SCALE_POINTS = 5;
+const MIN_SCALE_POINTS = 3;
 
 interface PointsRowsProps {
   rows: { label: string; points: number }[];
@@ -44,7 +44,7 @@ export function PointsRows({ rows, decimalCount }: PointsRowsProps): ReactElemen
 const styles = StyleSheet.create({
   rows: { gap: 10 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tile },
-  label: { width: '42%', flexShrink: 0 },
-  bar: { width: '28%', flexShrink: 1 },
+  label: { width: '38%', flexShrink: 0 },
+  bar: { width: '42%', flexShrink: 1 },
   points: { flexGrow: 1, alignItems: 'flex-end' },
 });

@@ -19,7 +19,7 @@ const STROKE_WIDTH = 6.6;
 const SWEEP_DEGREES = 270;
 const TICK_LENGTH = 10;
 /** The share of the ring's height below the ends of its arc. */
-const OPEN_FRACTION = 0.15;
+const OPEN_FRACTION = 0.13;
 
 interface ScoreRingProps {
   score: number;

@@ -25,11 +25,7 @@ export function SleepTargetSetting(): ReactElement {
         icon="moon"
         color={COLORS.sleep}
         title="Sleep target"
-        accessory={
-          <AppText variant="value" isFixedSize>
-            {formatDuration(value)}
-          </AppText>
-        }
+        accessory={<AppText variant="value">{formatDuration(value)}</AppText>}
       />
       <SleepTargetSlider minutes={value} onChange={setValue} />
       <Note
@@ -49,7 +45,7 @@ export function NotBeforeSetting(): ReactElement {
         icon="alarm"
         color={COLORS.morning}
         title="Not before"
-        subtitle="No earlier scoring"
+        subtitle="Earliest time to score"
         accessory={<NotBeforePicker display="compact" value={value} onChange={setValue} />}
       />
       <Note

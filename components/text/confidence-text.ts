@@ -25,7 +25,7 @@ export const CONFIDENCE_APPEARANCES: Record<Confidence, ConfidenceAppearance> = 
     label: 'Medium confidence',
     icon: 'shield-half',
     color: COLORS.normal,
-    meaning: 'All three inputs are here, but there is less data behind them than usual.',
+    meaning: 'All three inputs are here, but there is not much data behind them yet.',
   },
   low: {
     label: 'Low confidence',
@@ -55,7 +55,7 @@ export function listConfidenceConditions(reading: MorningReading): ConfidenceCon
       isMet: missingNouns.length === 0,
       status:
         missingNouns.length === 0
-          ? 'HRV, resting HR and sleep were recorded'
+          ? 'HRV, resting HR and sleep'
           : `No ${formatList(missingNouns, 'or')} was recorded`,
       remedy: 'Wear your watch by day for resting HR, and to bed for HRV.',
     },
@@ -70,7 +70,7 @@ export function listConfidenceConditions(reading: MorningReading): ConfidenceCon
       title: `A baseline of ${HIGH_CONFIDENCE_BASELINE_NIGHTS} nights`,
       isMet: baselineNights >= HIGH_CONFIDENCE_BASELINE_NIGHTS,
       status: `Yours has ${formatCount(baselineNights, 'night')}`,
-      remedy: `${formatCount(HIGH_CONFIDENCE_BASELINE_NIGHTS - baselineNights, 'more night')} with your watch will complete the baseline.`,
+      remedy: `${formatCount(HIGH_CONFIDENCE_BASELINE_NIGHTS - baselineNights, 'more night')} with your watch will make the baseline long enough.`,
     },
   ];
 }

@@ -1,9 +1,12 @@
 import type { IconName } from '@/constants/inputs';
-import { MIN_BASELINE_NIGHTS } from '@/scoring/constants';
+import { addDays } from '@/scoring/calendar';
+import { BASELINE_NIGHTS, MIN_BASELINE_NIGHTS } from '@/scoring/constants';
 import { getInputValues } from '@/scoring/night-summary';
 import { formatCount, formatDuration } from '@/scoring/reading-text';
 import { hasOnlyEveningSleep, hasOnlyInBedSamples, hasReliableSleep } from '@/scoring/sleep-checks';
 import type { MorningReading, NightSummary, ReasonCode } from '@/scoring/types';
+
+import { formatDate } from './format';
 
 export const REASON_ICONS: Record<ReasonCode, IconName> = {
   insufficientBaseline: 'hourglass-outline',
@@ -36,15 +39,15 @@ function writeSentences(reasonCode: ReasonCode, context: NoScoreContext): [strin
   const syncStep = 'If you wore your watch, keep it near your iPhone and pull down to refresh.';
   switch (reasonCode) {
     case 'insufficientBaseline':
-      return [writeBaselineSentence(context), ''];
+      return [`${writeResetSentence(context)}${writeBaselineSentence(context)}`, ''];
     case 'missingAllInputs':
-      return ['Health has no HRV, resting HR or sleep for this night.', syncStep];
+      return ['Dawnline found no HRV, resting HR or sleep for this night.', syncStep];
     case 'missingHrvAndRhr':
-      return ['Health has your sleep, but a score also needs HRV or resting HR.', syncStep];
+      return ['Dawnline found your sleep, but a score also needs HRV or resting HR.', syncStep];
     case 'missingSleep':
       if (hasOnlyInBedSamples(night)) return ['Health has time in bed, but no time asleep.', ''];
       if (hasOnlyEveningSleep(night)) return ['So far, Health has only an evening nap.', syncStep];
-      return ['Health has no sleep between the evening and noon.', syncStep];
+      return ['Dawnline found no sleep between the evening and noon.', syncStep];
     case 'sleepOutsideWindow':
       return [
         `You slept ${formatDuration(night.sleepAfterWindowMin)} after noon and only ${formatDuration(night.sleep?.minutes ?? 0)} before it, so a score would miss most of your sleep.`,
@@ -58,11 +61,17 @@ function writeSentences(reasonCode: ReasonCode, context: NoScoreContext): [strin
   }
 }
 
+function writeResetSentence({ reading: { date, baselineResetAt } }: NoScoreContext): string {
+  if (baselineResetAt === null || baselineResetAt <= addDays(date, -BASELINE_NIGHTS)) return '';
+  return `Your baseline restarted on ${formatDate(baselineResetAt, 'dayAndMonth')}. `;
+}
+
 function writeBaselineSentence({ reading, night, isToday }: NoScoreContext): string {
-  if (!isToday || reading.inputs.every(({ baselineNights }) => baselineNights === 0)) {
+  const nightCount = countNightsUntilScore(reading, night);
+  if (!isToday || nightCount > MIN_BASELINE_NIGHTS) {
     return `Dawnline needs ${MIN_BASELINE_NIGHTS} nights of HRV, resting HR and sleep to learn your normal.`;
   }
-  const nights = formatCount(countNightsUntilScore(reading, night), 'more night');
+  const nights = formatCount(nightCount, 'more night');
   return `Wear your watch to bed for ${nights} and your score appears.`;
 }
 

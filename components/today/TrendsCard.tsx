@@ -7,6 +7,7 @@ import { formatCount } from '@/scoring/reading-text';
 import type { IsoDate } from '@/scoring/types';
 
 import { createScoreSeries } from '../charts/chart-series';
+import { SeriesLegend } from '../charts/ChartLegend';
 import { DayChart } from '../charts/DayChart';
 import { formatNumber } from '../text/format';
 import { writeWorsePattern } from '../text/trend-text';
@@ -33,7 +34,7 @@ export function TrendsCard({ today, onPress }: TrendsCardProps): ReactElement {
   if (missingScoreCount > 0 || trends.averageScore === null) {
     const subtitle =
       missingScoreCount > 0
-        ? `Appear after ${formatCount(missingScoreCount, 'more scored morning')}`
+        ? `Needs ${formatCount(missingScoreCount, 'more scored morning')}`
         : `No scores in the last ${DAY_COUNT} days`;
     return (
       <LinkTile
@@ -60,6 +61,7 @@ export function TrendsCard({ today, onPress }: TrendsCardProps): ReactElement {
         </View>
       </SplitRow>
       <DayChart series={series} />
+      <SeriesLegend series={series} />
       {patterns.map((pattern) => (
         <Note key={pattern} text={pattern} />
       ))}

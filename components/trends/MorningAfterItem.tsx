@@ -9,7 +9,6 @@ import { formatDate, formatNumber, MISSING_VALUE } from '../text/format';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
-import { Measurement } from '../ui/Measurement';
 
 /** It has no colour or comment, because active energy is context and is never interpreted. */
 export const MorningAfterItem = memo(function MorningAfterItem(row: MorningAfterRow): ReactElement {
@@ -25,20 +24,24 @@ export const MorningAfterItem = memo(function MorningAfterItem(row: MorningAfter
     <Card accessibilityLabel={accessibilityLabel} style={styles.card}>
       <View style={styles.day}>
         <AppText variant="secondary">{formatDate(date, 'medium')}</AppText>
-        <Measurement value={energy ?? MISSING_VALUE} unit={energy === null ? '' : 'kcal'} />
+        <View style={styles.energy}>
+          <AppText variant="value">{energy ?? MISSING_VALUE}</AppText>
+          {energy !== null && <AppText variant="secondary">kcal</AppText>}
+          {blank && <AppText variant="secondary">{`worn ${wornHours} h`}</AppText>}
+        </View>
       </View>
-      <Icon name="arrow-forward" size={16} />
       <View style={styles.morning}>
-        <AppText variant="secondary" style={styles.endAligned}>
-          Next morning
-        </AppText>
-        {nextMorningScore === null ? (
-          <AppText color={COLORS.secondaryText}>No score</AppText>
-        ) : (
-          <AppText variant="value" isTabular>
-            {nextMorningScore}
-          </AppText>
-        )}
+        <Icon name="arrow-forward" size={16} />
+        <View>
+          <AppText variant="secondary">Next morning</AppText>
+          {nextMorningScore === null ? (
+            <AppText color={COLORS.secondaryText}>No score</AppText>
+          ) : (
+            <AppText variant="value" isTabular>
+              {nextMorningScore}
+            </AppText>
+          )}
+        </View>
       </View>
     </Card>
   );
@@ -47,11 +50,12 @@ export const MorningAfterItem = memo(function MorningAfterItem(row: MorningAfter
 const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     marginBottom: SPACING.tile,
     paddingVertical: SPACING.content,
   },
-  day: { flex: 1 },
-  morning: { flex: 1, alignItems: 'flex-end' },
-  endAligned: { textAlign: 'right' },
+  day: { flexGrow: 1 },
+  energy: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
+  morning: { flexDirection: 'row', alignItems: 'center', gap: SPACING.section },
 });

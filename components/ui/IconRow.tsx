@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { COLORS } from '@/constants/colors';
 import type { IconName } from '@/constants/inputs';
 import { SPACING } from '@/constants/spacing';
 
@@ -25,18 +24,20 @@ export function IconRow(props: IconRowProps): ReactElement {
   return (
     <View style={styles.row}>
       <IconCircle name={icon} color={color} />
-      <View style={styles.text}>
-        {typeof title === 'string' ? <AppText variant="label">{title}</AppText> : title}
-        {subtitle !== undefined && (
-          <AppText variant="secondary" color={subtitleColor}>
-            {subtitle}
-          </AppText>
-        )}
+      <View style={styles.content}>
+        <View style={styles.text}>
+          {typeof title === 'string' ? <AppText variant="label">{title}</AppText> : title}
+          {subtitle !== undefined && (
+            <AppText variant="secondary" color={subtitleColor}>
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        {accessory}
       </View>
-      {(accessory || hasChevron) && (
-        <View style={styles.accessory}>
-          {accessory}
-          {hasChevron && <Icon name="chevron-forward" color={COLORS.secondaryText} size={18} />}
+      {hasChevron && (
+        <View style={styles.chevron}>
+          <Icon name="chevron-forward" size={18} />
         </View>
       )}
     </View>
@@ -45,6 +46,8 @@ export function IconRow(props: IconRowProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.content },
-  text: { flex: 1 },
-  accessory: { flexDirection: 'row', alignItems: 'center', gap: 4, marginLeft: -4 },
+  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
+  // An accessory that leaves the text less than `minWidth`, as with large text, moves below it.
+  text: { flex: 1, minWidth: 145 },
+  chevron: { marginLeft: -SPACING.tile, marginRight: -4 },
 });

@@ -33,7 +33,9 @@
         border-radius: 16px !important;
       }
       div:has(> input[role='switch']) > div:nth-child(2) {
+        top: 2px !important;
         left: 2px !important;
+        transform: none !important;
         width: 27px !important;
         height: 27px !important;
         margin: 0 !important;
