@@ -3,6 +3,7 @@ const TRANSFORMED_PACKAGES = [
   '@react-native',
   '@react-navigation',
   '@kingstinct',
+  '@noble',
   '@?expo',
   'd3-',
   'internmap',
@@ -17,7 +18,9 @@ const TRANSFORMED_PACKAGES = [
 module.exports = {
   preset: 'jest-expo/ios',
   testMatch: ['**/*-test.ts?(x)'],
-  testTimeout: 60_000,
+  setupFiles: ['<rootDir>/test/setup.ts'],
+  // The first screen test of a fresh clone waits for Babel to transform React Native.
+  testTimeout: 180_000,
   modulePathIgnorePatterns: ['<rootDir>/.build', '<rootDir>/ios'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   transform: { '\\.mjs$': 'babel-jest' },
