@@ -17,6 +17,7 @@ export interface ScreenState {
 const SELECT_DAY: Step = (page) => dragAcrossChart(page, 0.6);
 const TO_LAST_QUESTION = ['Get started', 'Continue', 'Continue'];
 
+/** Every screen and state of the phone app, with the way to reach it. */
 const STATES: [name: string, ScenarioName, expectedText: string | null, ...Step[]][] = [
   ['onboarding-welcome', 'onboarding', 'One honest number'],
   ['onboarding-health-access', 'onboarding', 'Connect Apple Health', 'Get started'],
@@ -94,7 +95,7 @@ const STATES: [name: string, ScenarioName, expectedText: string | null, ...Step[
   ['settings-export-failed', 'export-failure', 'didn’t finish', 'Settings', 'Export history'],
   ['settings-notifications-refused', 'notifications-refused', 'turned off', 'Settings'],
 
-  ['app-splash', 'splash', null, (page) => page.getByAltText('Dawnline').waitFor()],
+  ['app-splash', 'splash', null, (page) => page.getByLabel('Dawnline').waitFor()],
   ['app-storage-failure', 'storage-failure', 'couldn’t be opened'],
   ['app-disk-full', 'disk-full', 'out of storage'],
   ['app-damaged-settings', 'damaged-settings', 'settings couldn’t be read'],
@@ -102,10 +103,12 @@ const STATES: [name: string, ScenarioName, expectedText: string | null, ...Step[
   ['app-error-boundary', 'settings-render-error', 'Something went wrong', 'Settings'],
 ];
 
-/** Every screen and state of the phone app, with the way to reach it. */
-export const SCREEN_STATES: ScreenState[] = STATES.map(
-  ([name, scenario, expectedText, ...steps]) => ({ name, scenario, expectedText, steps }),
-);
+/** Returns the states whose names match the regular expression `namePattern`; by default, all. */
+export function selectStates(namePattern = ''): ScreenState[] {
+  return STATES.filter(([name]) => new RegExp(namePattern).test(name)).map(
+    ([name, scenario, expectedText, ...steps]) => ({ name, scenario, expectedText, steps }),
+  );
+}
 
 export async function reachState(page: Page, { steps, expectedText }: ScreenState): Promise<void> {
   for (const step of steps) {

@@ -2,13 +2,12 @@
 import { resolve } from 'node:path';
 
 import { runWithPreview } from './preview-browser';
-import { SCREEN_STATES } from './screen-states';
+import { selectStates } from './screen-states';
 import { visitStates } from './visit-states';
 
 const OUTPUT_DIRECTORY = resolve(__dirname, '../../screenshots');
 
-const namePattern = new RegExp(process.argv[2] ?? '');
-const states = SCREEN_STATES.filter(({ name }) => namePattern.test(name));
+const states = selectStates(process.argv[2]);
 
 void runWithPreview(['--no-dev'], async (preview) => {
   await visitStates(preview, states, async ({ page, state, displayName }) => {
