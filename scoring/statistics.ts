@@ -8,11 +8,37 @@ export function roundHalfUp(value: number): number {
 }
 
 /** `sortedValues` must be ascending and not empty. */
-export function getSortedMedian(sortedValues: ArrayLike<number>): number {
+export function getSortedMedian(sortedValues: readonly number[]): number {
   const upperIndex = Math.floor(sortedValues.length / 2);
   return sortedValues.length % 2 === 1
     ? sortedValues[upperIndex]
     : (sortedValues[upperIndex - 1] + sortedValues[upperIndex]) / 2;
+}
+
+/**
+ * Returns the median absolute deviation of `sortedValues`, which must be ascending and not empty.
+ * Deviations shrink from both ends towards the median, so they are visited largest first.
+ */
+export function getSortedMad(sortedValues: readonly number[]): number {
+  const median = getSortedMedian(sortedValues);
+  const count = sortedValues.length;
+  let lowIndex = 0;
+  let highIndex = count - 1;
+  let deviation = 0;
+  let previousDeviation = 0;
+  for (let step = 0; step <= count / 2; step += 1) {
+    const lowDeviation = median - sortedValues[lowIndex];
+    const highDeviation = sortedValues[highIndex] - median;
+    previousDeviation = deviation;
+    if (lowDeviation > highDeviation) {
+      deviation = lowDeviation;
+      lowIndex += 1;
+    } else {
+      deviation = highDeviation;
+      highIndex -= 1;
+    }
+  }
+  return count % 2 === 1 ? deviation : (deviation + previousDeviation) / 2;
 }
 
 /**
