@@ -11,6 +11,7 @@ import {
   readNativeTargets,
   readPropertyList,
   type NativeTarget,
+  type PropertyList,
 } from './native-targets';
 
 const PROJECT_ROOT = path.resolve(__dirname, '../..');
@@ -32,7 +33,7 @@ function readSources(target: NativeTarget): string[] {
   return filterSwiftFiles(target.filePaths).map((filePath) => readFileSync(filePath, 'utf8'));
 }
 
-function readPrivacyManifest(target: NativeTarget) {
+function readPrivacyManifest(target: NativeTarget): PropertyList {
   const manifestPaths = target.filePaths.filter((filePath) => filePath.endsWith('.xcprivacy'));
   assert.equal(manifestPaths.length, 1, `${target.name} must have one privacy manifest`);
   return readPropertyList(manifestPaths[0]);

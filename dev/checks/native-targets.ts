@@ -45,7 +45,7 @@ export function readNativeTargets(projectPath: string, configurationName: string
 
   return targets.map((target) => {
     const buildSettings = getBuildSettings(target, configurationName);
-    const readSettingFile = (setting: string) => {
+    const readSettingFile = (setting: string): PropertyList => {
       const relativePath = buildSettings[setting];
       return relativePath ? readPropertyList(path.join(iosDirectory, String(relativePath))) : {};
     };
@@ -69,14 +69,17 @@ function getName(target: PBXNativeTarget): string {
   return target.props.name;
 }
 
-function getBuildSettings(target: PBXNativeTarget, configurationName: string) {
+function getBuildSettings(
+  target: PBXNativeTarget,
+  configurationName: string,
+): Record<string, unknown> {
   const configuration = target.props.buildConfigurationList.props.buildConfigurations.find(
     ({ props }) => props.name === configurationName,
   );
   if (!configuration) {
     throw new Error(`Target ${getName(target)} has no configuration named ${configurationName}`);
   }
-  return { ...configuration.props.buildSettings } as Record<string, unknown>;
+  return { ...configuration.props.buildSettings };
 }
 
 function embedsProduct(parent: PBXNativeTarget, child: PBXNativeTarget): boolean {
