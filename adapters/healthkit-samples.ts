@@ -25,7 +25,7 @@ const SLEEP_STAGES_BY_VALUE: Partial<Record<number, SleepStage>> = {
 /** Apple's own sources are named after the wearer's device, so their names are never used. */
 export function getSourceName({ source, productType }: SourceRevision): string {
   if (!source.bundleIdentifier.toLowerCase().startsWith(APPLE_BUNDLE_PREFIX)) return source.name;
-  return productType?.startsWith('Watch') ? WATCH_SOURCE : APPLE_HEALTH_SOURCE;
+  return productType?.toLowerCase().startsWith('watch') ? WATCH_SOURCE : APPLE_HEALTH_SOURCE;
 }
 
 export function mapQuantitySample(type: 'hrv' | 'rhr', sample: QuantitySample): Sample {

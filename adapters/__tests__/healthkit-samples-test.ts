@@ -18,6 +18,7 @@ test.each([
   ['Sam’s Apple Watch', 'com.apple.health.5E1F', 'Watch7,5', 'Apple Watch'],
   ['Sam’s iPhone', 'com.apple.health.77A0', 'iPhone17,1', 'Apple Health'],
   ['Health', 'com.apple.Health', undefined, 'Apple Health'],
+  ['My Watch', 'com.apple.health.81A2', 'watch2,4', 'Apple Watch'],
   ['Ring', 'com.example.ring', 'iPhone17,1', 'Ring'],
   ['Sleep Tracker', 'com.example.sleep.watchkitapp', 'Watch7,5', 'Sleep Tracker'],
 ])('the source "%s" (%s on %s) is named "%s"', (name, bundleIdentifier, productType, expected) => {
