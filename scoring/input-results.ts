@@ -24,30 +24,24 @@ export function compareWithBaselines(night: NightSummary, baselines: Baselines):
   return INPUT_NAMES.map((input) => {
     const value = values[input];
     const { median, mad, nights } = baselines[input];
-    const result: InputResult = {
+    const spread = getSpread(input, mad ?? 0);
+    const baseline = hasBaseline ? median : null;
+    const deviationZ =
+      value === null || baseline === null ? null : computeDeviationZ(value, baseline, spread);
+    const halfRange = NORMAL_BAND_Z * spread;
+    return {
       input,
       value,
-      baseline: null,
-      mad: null,
-      normalRange: null,
+      baseline,
+      mad: hasBaseline ? mad : null,
+      normalRange:
+        baseline === null ? null : { min: baseline - halfRange, max: baseline + halfRange },
       baselineNights: nights,
-      deviationZ: null,
+      deviationZ,
       points: 0,
       wholePoints: 0,
       minPoints: POINTS_RANGES[input].min,
       maxPoints: POINTS_RANGES[input].max,
-      band: 'normal',
-    };
-    if (!hasBaseline || median === null || mad === null) return result;
-
-    const spread = getSpread(input, mad);
-    const deviationZ = value === null ? null : computeDeviationZ(value, median, spread);
-    return {
-      ...result,
-      baseline: median,
-      mad,
-      normalRange: { min: median - NORMAL_BAND_Z * spread, max: median + NORMAL_BAND_Z * spread },
-      deviationZ,
       band: getBand(deviationZ),
     };
   });
