@@ -46,8 +46,8 @@ export class AppController {
   start(): Promise<void> {
     return this.runSerially(async () => {
       try {
-        await this.closeSession();
-        await this.openSession();
+        await this.closeStorage();
+        await this.openStorage();
       } catch (error) {
         this.store.setState({
           ...createInitialState(this.dependencies),
@@ -59,7 +59,7 @@ export class AppController {
   }
 
   stop(): Promise<void> {
-    return this.runSerially(() => this.closeSession());
+    return this.runSerially(() => this.closeStorage());
   }
 
   /** Does nothing before onboarding is complete, or after a failed launch. */
@@ -136,7 +136,7 @@ export class AppController {
     await this.start();
   }
 
-  private async openSession(): Promise<void> {
+  private async openStorage(): Promise<void> {
     if (await isDeletionPending(this.dependencies)) await deleteAllData(this.dependencies);
     this.storage = await Storage.open(this.dependencies.databaseFile);
     await this.runWithStorage((database) => this.loadState(database));
@@ -145,7 +145,7 @@ export class AppController {
     void this.requestRefresh();
   }
 
-  private async closeSession(): Promise<void> {
+  private async closeStorage(): Promise<void> {
     this.unsubscribeFromTriggers?.();
     this.unsubscribeFromTriggers = null;
     this.refreshService = null;

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '@/constants/spacing';
-
 import { formatPoints } from '../text/format';
 import { AppText } from '../ui/AppText';
 import { PointsFill, PointsText } from './Points';
@@ -28,12 +26,14 @@ export function PointsRows({ rows, decimalCount }: PointsRowsProps): ReactElemen
           aria-label={`${label}, ${formatPoints(points, decimalCount)} points`}
           style={styles.row}
         >
-          <AppText style={styles.label}>{label}</AppText>
-          <View style={styles.bar}>
-            <PointsFill points={points} scale={{ min: -limit, max: limit }} />
-          </View>
-          <View style={styles.points}>
-            <PointsText points={points} decimalCount={decimalCount} variant="label" />
+          <AppText>{label}</AppText>
+          <View style={styles.result}>
+            <View style={styles.bar}>
+              <PointsFill points={points} scale={{ min: -limit, max: limit }} />
+            </View>
+            <View style={styles.points}>
+              <PointsText points={points} decimalCount={decimalCount} variant="label" />
+            </View>
           </View>
         </View>
       ))}
@@ -43,8 +43,9 @@ export function PointsRows({ rows, decimalCount }: PointsRowsProps): ReactElemen
 
 const styles = StyleSheet.create({
   rows: { gap: 10 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tile },
-  label: { width: '38%', flexShrink: 0 },
-  bar: { width: '42%', flexShrink: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  // A fixed width keeps the bars aligned, also where a long label puts one on the next line.
+  result: { flexDirection: 'row', alignItems: 'center', width: '62%', marginLeft: 'auto' },
+  bar: { width: '58%', flexShrink: 1 },
   points: { flexGrow: 1, alignItems: 'flex-end' },
 });

@@ -5,7 +5,7 @@ import type { ScenarioName } from '../scenarios/named-scenarios';
 import { startPreviewServer } from './preview-server';
 
 /** The first page load waits for Metro to build the bundle. */
-const LOAD_TIMEOUT_MS = 300_000;
+export const LOAD_TIMEOUT_MS = 300_000;
 
 export interface Display {
   width: number;
@@ -72,12 +72,14 @@ export async function openScenario(
   return { page, problems };
 }
 
-/** Presses the visible button or tab whose label starts with each of `labels`, in order. */
+/** Finds the visible button or tab whose label starts with `label`. */
+export function findControl(page: Page, label: string): Locator {
+  const name = new RegExp(`^${label}`);
+  return page.getByRole('button', { name }).or(page.getByRole('tab', { name })).last();
+}
+
 export async function pressControls(page: Page, ...labels: string[]): Promise<void> {
-  for (const label of labels) {
-    const name = new RegExp(`^${label}`);
-    await page.getByRole('button', { name }).or(page.getByRole('tab', { name })).last().click();
-  }
+  for (const label of labels) await findControl(page, label).click();
 }
 
 export function findVisibleText(page: Page, text: string): Locator {

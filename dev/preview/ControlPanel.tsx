@@ -24,12 +24,13 @@ interface ControlPanelProps {
   source: ScenarioSource;
   clockText: string;
   onSelect: (source: ScenarioSource) => void;
+  onRelaunch: () => void;
   /** Applies `change` to the running device, and then triggers a refresh. */
   onChangeDevice: (change: (device: FakeDevice) => void) => void;
 }
 
 export function ControlPanel(props: ControlPanelProps): ReactElement {
-  const { source, clockText, onSelect, onChangeDevice } = props;
+  const { source, clockText, onSelect, onRelaunch, onChangeDevice } = props;
   return (
     <ScrollView style={styles.panel} contentContainerStyle={styles.content}>
       <AppText variant="heading">Dawnline preview</AppText>
@@ -49,8 +50,9 @@ export function ControlPanel(props: ControlPanelProps): ReactElement {
           />
         ))}
       </Group>
-      <Group title="Health">
+      <Group title="Device">
         <Chip label="Refresh" onPress={() => onChangeDevice(() => undefined)} />
+        <Chip label="Relaunch" onPress={onRelaunch} />
         <Chip
           label="Allow all reads"
           onPress={() =>

@@ -8,10 +8,9 @@ import { toLocalTime } from '@/scoring/calendar';
 import { readTime } from '@/services/AppState';
 
 import type { FakeDevice } from '../fakes/fake-device';
-import { DEFAULT_SCENARIO_NAME } from '../scenarios/named-scenarios';
 import { ControlPanel } from './ControlPanel';
 import { PhoneFrame } from './PhoneFrame';
-import { usePreviewDevice, type ScenarioSource } from './usePreviewDevice';
+import { readSourceFromUrl, usePreviewDevice } from './usePreviewDevice';
 
 const PHONE_SIZE = { width: 393, height: 852 };
 /** A narrower window shows the app alone, at the window's size. */
@@ -21,9 +20,8 @@ const FRAME_MARGIN = 24;
 /** The real app on stand-ins, in a phone-sized frame beside its controls. */
 export function Preview(): ReactElement {
   const window = useWindowDimensions();
-  const [source, setSource] = useState<ScenarioSource>(() => ({
-    name: new URLSearchParams(location.search).get('scenario') ?? DEFAULT_SCENARIO_NAME,
-  }));
+  const [source, setSource] = useState(readSourceFromUrl);
+  const [launchCount, setLaunchCount] = useState(0);
   const { device, errorMessage } = usePreviewDevice(source) ?? {};
   const [, renderClock] = useReducer((count: number) => count + 1, 0);
 
@@ -46,7 +44,7 @@ export function Preview(): ReactElement {
         hasBezel={hasPanel}
         statusBarTime={time}
       >
-        {device && <Root dependencies={device} />}
+        {device && <Root key={launchCount} dependencies={device} />}
         {errorMessage && (
           <AppText role="alert" style={styles.error}>
             {errorMessage}
@@ -58,6 +56,7 @@ export function Preview(): ReactElement {
           source={source}
           clockText={`${date} ${time}`}
           onSelect={setSource}
+          onRelaunch={() => setLaunchCount(launchCount + 1)}
           onChangeDevice={changeDevice}
         />
       )}

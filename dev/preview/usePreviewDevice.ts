@@ -3,15 +3,29 @@ import { useEffect, useState } from 'react';
 import type { FakeDevice } from '../fakes/fake-device';
 import { prepareDevice } from '../replay/replay-scenario';
 import { parseScenario } from '../replay/scenario';
-import { getNamedScenario } from '../scenarios/named-scenarios';
+import { createLongHistoryDevice, type LongHistoryOptions } from '../scenarios/long-history';
+import { DEFAULT_SCENARIO_NAME, getNamedScenario } from '../scenarios/named-scenarios';
 import { createScenarioDevice } from '../scenarios/scenario-device';
 import { DownloadFileSharer } from './browser-files';
 import { showPreviewAlert } from './PreviewAlert';
 import { PreviewDatabaseFile } from './PreviewDatabaseFile';
 import { PreviewTimePicker } from './PreviewTimePicker';
 
-/** A named scenario, or a scenario file. A new object restarts the app. */
-export type ScenarioSource = { name: string; file?: File };
+/** A named scenario, unless a file or a long history is given. A new object restarts the app. */
+export interface ScenarioSource {
+  name: string;
+  file?: File;
+  longHistory?: LongHistoryOptions;
+}
+
+/** Reads `?scenario=NAME`, or `?historyDays=COUNT&seed=SEED`. */
+export function readSourceFromUrl(): ScenarioSource {
+  const parameters = new URLSearchParams(location.search);
+  const historyDays = Number(parameters.get('historyDays'));
+  if (!historyDays) return { name: parameters.get('scenario') ?? DEFAULT_SCENARIO_NAME };
+  const seed = Number(parameters.get('seed'));
+  return { name: `${historyDays} days`, longHistory: { seed, historyDays } };
+}
 
 interface PreviewDevice {
   source: ScenarioSource;
@@ -39,7 +53,11 @@ export function usePreviewDevice(source: ScenarioSource): PreviewDevice | null {
   return result?.source === source ? result : null;
 }
 
-async function createPreviewDevice({ name, file }: ScenarioSource): Promise<FakeDevice> {
+async function createPreviewDevice({
+  name,
+  file,
+  longHistory,
+}: ScenarioSource): Promise<FakeDevice> {
   const databaseFile = new PreviewDatabaseFile();
   const standIns: Partial<FakeDevice> = {
     TimePicker: PreviewTimePicker,
@@ -52,6 +70,8 @@ async function createPreviewDevice({ name, file }: ScenarioSource): Promise<Fake
       });
     },
   };
+  if (longHistory)
+    return Object.assign(await createLongHistoryDevice(longHistory, databaseFile), standIns);
   if (!file) return createScenarioDevice(getNamedScenario(name), databaseFile, standIns);
   const device = await prepareDevice(parseScenario(await file.text()), databaseFile);
   return Object.assign(device, standIns);
