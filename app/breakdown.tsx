@@ -21,7 +21,7 @@ export default function BreakdownScreen(props: ScreenProps<'Breakdown'>): ReactE
   if (!morning?.night || result === null) return <UnreadMorning />;
   return (
     <Screen>
-      <BreakdownHero result={result} night={morning.night} />
+      <BreakdownHero result={result} reading={morning.reading} night={morning.night} />
       <BaselineCards result={result} />
       <PointsCard result={result} reading={morning.reading} />
       <RecentInputChart input={input} lastDate={date} />

@@ -7,7 +7,7 @@ import { FailurePage } from '@/components/ui/FailurePage';
 export default function UnexpectedErrorScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
   return (
     <FailurePage
-      icon="cloudy-outline"
+      icon="alert-circle-outline"
       title="Something went wrong"
       message="Dawnline couldn’t show that screen. Your history is safe."
     >

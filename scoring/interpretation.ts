@@ -1,5 +1,11 @@
 import { TENTHS_FRACTION } from './constants';
-import type { InputResult } from './types';
+import type { InputName, InputResult, MorningReading, ReasonCode } from './types';
+
+const PARTIAL_SLEEP_REASONS: (ReasonCode | null)[] = [
+  'missingSleep',
+  'sleepOutsideWindow',
+  'insufficientWearTime',
+];
 
 /** Descending by `minScore`. */
 export const SCORE_LEVELS = [
@@ -19,6 +25,18 @@ export function getScoreLevel(score: number): ScoreLevel {
   const level = SCORE_LEVELS.find(({ minScore }) => score >= minScore);
   if (!level) throw new RangeError(`score must be at least 0, but is ${score}`);
   return level;
+}
+
+/**
+ * True for sleep that is only a part of the night's, as after an empty battery. It is not a short
+ * night, so it is shown without a band and is left out of trends.
+ */
+export function isPartialSleep(input: InputName, { reasonCode }: MorningReading): boolean {
+  return input === 'sleep' && PARTIAL_SLEEP_REASONS.includes(reasonCode);
+}
+
+export function hasBand({ input, deviationZ }: InputResult, reading: MorningReading): boolean {
+  return deviationZ !== null && !isPartialSleep(input, reading);
 }
 
 export function assessBand({ input, band }: Pick<InputResult, 'input' | 'band'>): Assessment {

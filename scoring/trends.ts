@@ -1,7 +1,7 @@
 import { mean } from 'd3-array';
 
 import { listDates } from './calendar';
-import { assessBand } from './interpretation';
+import { assessBand, isPartialSleep } from './interpretation';
 import {
   INPUT_NAMES,
   type InputName,
@@ -48,6 +48,14 @@ export function findInputResult(
   return reading?.inputs.find((result) => result.input === input) ?? null;
 }
 
+/** Like `findInputResult`, but null for partial sleep. */
+export function findTrendResult(
+  reading: MorningReading | null,
+  input: InputName,
+): InputResult | null {
+  return reading && isPartialSleep(input, reading) ? null : findInputResult(reading, input);
+}
+
 export function computeTrends(
   readings: MorningReading[],
   lastDate: IsoDate,
@@ -65,7 +73,7 @@ export function computeTrends(
     averageScore: mean(scoredDays, ({ reading }) => reading?.score) ?? null,
     inputs: INPUT_NAMES.map((input) => ({
       input,
-      averageValue: mean(days, ({ reading }) => findInputResult(reading, input)?.value) ?? null,
+      averageValue: mean(days, ({ reading }) => findTrendResult(reading, input)?.value) ?? null,
       averagePoints:
         mean(scoredDays, ({ reading }) => findInputResult(reading, input)?.points) ?? null,
     })),
@@ -75,7 +83,7 @@ export function computeTrends(
 export function findWorsePatterns(readings: MorningReading[], lastDate: IsoDate): WorsePattern[] {
   const { days } = computeTrends(readings, lastDate, PATTERN_NIGHTS);
   return INPUT_NAMES.map((input) => {
-    const results = days.map(({ reading }) => findInputResult(reading, input));
+    const results = days.map(({ reading }) => findTrendResult(reading, input));
     const worseResults = results.filter((result) => result && assessBand(result) === 'worse');
     return { input, nightCount: worseResults.length };
   }).filter(({ nightCount }) => nightCount >= MIN_PATTERN_NIGHTS);

@@ -5,9 +5,10 @@ import { COLORS } from '@/constants/colors';
 import { INPUT_APPEARANCES } from '@/constants/inputs';
 import { SPACING } from '@/constants/spacing';
 import { toLocalDate, toLocalTime } from '@/scoring/calendar';
+import { hasBand } from '@/scoring/interpretation';
 import { formatCount, formatDuration, INPUT_NOUNS } from '@/scoring/reading-text';
 import { findMainSleep } from '@/scoring/sleep-checks';
-import type { InputName, InputResult, NightSummary } from '@/scoring/types';
+import type { InputName, InputResult, MorningReading, NightSummary } from '@/scoring/types';
 
 import { getBandSymbol } from '../morning/band-symbol';
 import { formatDate, formatInputNumber, formatTime } from '../text/format';
@@ -18,12 +19,13 @@ import { PageIntro } from '../ui/PageIntro';
 
 interface BreakdownHeroProps {
   result: InputResult;
+  reading: MorningReading;
   night: NightSummary;
 }
 
 /** The value, its band, and when it was measured. */
-export function BreakdownHero({ result, night }: BreakdownHeroProps): ReactElement {
-  const { input, value, deviationZ, band } = result;
+export function BreakdownHero({ result, reading, night }: BreakdownHeroProps): ReactElement {
+  const { input, value, band } = result;
   const { icon, color, unit } = INPUT_APPEARANCES[input];
   if (value === null) {
     const message = `Dawnline found no ${INPUT_NOUNS[input]} for the morning of ${formatDate(night.date, 'long')}.`;
@@ -41,7 +43,7 @@ export function BreakdownHero({ result, night }: BreakdownHeroProps): ReactEleme
           {unit}
         </AppText>
       </View>
-      {deviationZ !== null && (
+      {hasBand(result, reading) && (
         <Badge
           icon={symbol.name}
           color={symbol.color}

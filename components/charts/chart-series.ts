@@ -2,7 +2,7 @@ import { COLORS } from '@/constants/colors';
 import { INPUT_APPEARANCES } from '@/constants/inputs';
 import { BASE_SCORE } from '@/scoring/constants';
 import { INPUT_LABELS } from '@/scoring/reading-text';
-import { findInputResult, type TrendDay, type Trends } from '@/scoring/trends';
+import { findTrendResult, type TrendDay, type Trends } from '@/scoring/trends';
 import type { InputName, IsoDate } from '@/scoring/types';
 
 import { formatInputNumber, formatNumber, MISSING_VALUE, toDisplayValue } from '../text/format';
@@ -62,17 +62,16 @@ export function createInputSeries({ days, inputs }: Trends, input: InputName): C
 }
 
 function createInputPoint({ date, reading }: TrendDay, input: InputName): ChartPoint {
-  const result = findInputResult(reading, input);
-  if (reading === null || result === null) {
-    return { date, value: null, valueText: MISSING_VALUE, reference: null, normalRange: null };
-  }
+  const result = findTrendResult(reading, input);
+  const value = result?.value ?? null;
   const isSleep = input === 'sleep';
+  const reference = (isSleep ? reading?.sleepTargetMin : result?.baseline) ?? null;
   return {
     date,
-    value: result.value === null ? null : toDisplayValue(input, result.value),
-    valueText: formatInputNumber(result, result.value),
-    reference: isSleep ? toDisplayValue(input, reading.sleepTargetMin) : result.baseline,
-    normalRange: isSleep ? null : result.normalRange,
+    value: value === null ? null : toDisplayValue(input, value),
+    valueText: result ? formatInputNumber(result, value) : MISSING_VALUE,
+    reference: reference === null ? null : toDisplayValue(input, reference),
+    normalRange: isSleep ? null : (result?.normalRange ?? null),
   };
 }
 

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { INPUT_APPEARANCES } from '@/constants/inputs';
+import { hasBand } from '@/scoring/interpretation';
 import { INPUT_LABELS } from '@/scoring/reading-text';
 import type { InputResult, MorningReading } from '@/scoring/types';
 
@@ -22,7 +23,7 @@ interface InputRowProps {
 }
 
 export function InputRow({ result, reading, onPress }: InputRowProps): ReactElement {
-  const { input, value, deviationZ, wholePoints } = result;
+  const { input, value, wholePoints } = result;
   const { icon, color, unit } = INPUT_APPEARANCES[input];
   const isScored = reading.state === 'scored';
   return (
@@ -41,7 +42,7 @@ export function InputRow({ result, reading, onPress }: InputRowProps): ReactElem
             ) : (
               <View style={styles.value}>
                 <Measurement value={formatInputNumber(result, value)} unit={unit} />
-                {deviationZ !== null && <Icon {...getBandSymbol(result)} />}
+                {hasBand(result, reading) && <Icon {...getBandSymbol(result)} />}
               </View>
             )}
           </View>

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { COLORS } from '@/constants/colors';
+import { useAppState } from '@/hooks/useAppController';
 import { hasOnlyInBedSamples } from '@/scoring/sleep-checks';
 import type { InputName, MorningReading, NightSummary } from '@/scoring/types';
 
@@ -86,15 +87,17 @@ function ScoreOverview(props: MorningExplanationProps): ReactElement | null {
 }
 
 function NoScoreOverview(props: MorningExplanationProps): ReactElement | null {
-  const { reading, night, notices } = props;
+  const { reading, night, isToday, notices } = props;
   const { reasonCode, notes, inputs } = reading;
+  const isWindowOpen = useAppState(({ nowMs }) => nowMs < night.window.end);
+  const context = { reading, night, isToday, isWindowOpen };
   if (reasonCode === null) return null;
   return (
     <>
       <NoScoreHero
         icon={REASON_ICONS[reasonCode]}
-        title={writeNoScoreTitle(props)}
-        message={writeNoScoreMessage(reasonCode, props)}
+        title={writeNoScoreTitle(context)}
+        message={writeNoScoreMessage(reasonCode, context)}
       />
       {notices}
       {hasOnlyInBedSamples(night) && (
@@ -118,6 +121,9 @@ function NoScoreOverview(props: MorningExplanationProps): ReactElement | null {
           {inputs.map((result) => (
             <BaselineProgress key={result.input} result={result} />
           ))}
+          {isToday && inputs.some(({ value }) => value !== null) && (
+            <Note text="Last night joins your baseline tomorrow." />
+          )}
         </Section>
       )}
     </>

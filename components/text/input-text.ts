@@ -1,3 +1,4 @@
+import { hasBand, isPartialSleep } from '@/scoring/interpretation';
 import { INPUT_LABELS } from '@/scoring/reading-text';
 import type { Band, InputResult, MorningReading } from '@/scoring/types';
 
@@ -10,21 +11,22 @@ export const BAND_LABELS: Record<Band, string> = {
 };
 
 /** Names the line that `result` is compared with. */
-export function writeComparison(result: InputResult, { sleepTargetMin }: MorningReading): string {
-  const { input, baseline } = result;
+export function writeComparison(result: InputResult, reading: MorningReading): string {
+  const { input, value, baseline } = result;
+  if (value !== null && isPartialSleep(input, reading)) return 'Only part of your sleep';
   if (input === 'sleep') {
-    const target = `Target ${formatInputValue(result, sleepTargetMin)}`;
+    const target = `Target ${formatInputValue(result, reading.sleepTargetMin)}`;
     return baseline === null ? target : `${target} · usual ${formatInputValue(result, baseline)}`;
   }
   return baseline === null ? 'No baseline yet' : `Baseline ${formatInputValue(result, baseline)}`;
 }
 
 export function writeInputAccessibilityLabel(result: InputResult, reading: MorningReading): string {
-  const { input, value, deviationZ, band, wholePoints, minPoints, maxPoints } = result;
+  const { input, value, band, wholePoints, minPoints, maxPoints } = result;
   const range = `${formatPoints(minPoints)} to ${formatPoints(maxPoints)}`;
   return [
     `${INPUT_LABELS[input]} ${value === null ? 'not recorded' : formatInputValue(result, value)}`,
-    ...(deviationZ === null ? [] : [BAND_LABELS[band]]),
+    ...(hasBand(result, reading) ? [BAND_LABELS[band]] : []),
     writeComparison(result, reading),
     ...(reading.state === 'scored'
       ? [`${formatPoints(wholePoints)} points, in a range of ${range}`]

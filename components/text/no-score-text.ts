@@ -22,6 +22,7 @@ export interface NoScoreContext {
   night: NightSummary;
   /** Only today's text says what to do next. */
   isToday: boolean;
+  isWindowOpen: boolean;
 }
 
 export function writeNoScoreTitle({ reading: { summary }, isToday }: NoScoreContext): string {
@@ -47,6 +48,11 @@ function writeSentences(reasonCode: ReasonCode, context: NoScoreContext): [strin
     case 'missingSleep':
       if (hasOnlyInBedSamples(night)) return ['Health has time in bed, but no time asleep.', ''];
       if (hasOnlyEveningSleep(night)) return ['So far, Health has only an evening nap.', syncStep];
+      if (context.isWindowOpen)
+        return [
+          'Last night’s sleep hasn’t arrived yet.',
+          'It can take a while after you wake. Keep your watch near your iPhone.',
+        ];
       return ['Dawnline found no sleep between the evening and noon.', syncStep];
     case 'sleepOutsideWindow':
       return [

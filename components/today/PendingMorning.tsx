@@ -48,7 +48,7 @@ function PendingHero(): ReactElement {
   const isTooEarly = useAppState(
     ({ nowMs, today }) => nowMs < toTimestamp(today, notBefore, clock.getUtcOffsetMin),
   );
-  const hasFailed = useAppState((state) => state.refreshFailure !== null && !state.isRefreshing);
+  const hasFailed = useAppState((state) => state.refreshFailure !== null);
 
   if (isTooEarly) {
     const message = `Dawnline scores your night from ${formatTime(notBefore)}.`;

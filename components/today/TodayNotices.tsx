@@ -62,12 +62,7 @@ function RefreshFailureCard({ failure }: { failure: RefreshFailure }): ReactElem
       {isOutdated && (
         <Note text={`This score is from ${formatDistanceStrict(reading.computedAt, nowMs)} ago.`} />
       )}
-      <Button
-        variant="secondary"
-        label="Try again"
-        onPress={refresh.run}
-        isBusy={refresh.isRunning}
-      />
+      <Button variant="secondary" label="Try again" onPress={refresh.run} />
     </NoticeCard>
   );
 }

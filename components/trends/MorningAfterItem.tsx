@@ -23,11 +23,13 @@ export const MorningAfterItem = memo(function MorningAfterItem(row: MorningAfter
   return (
     <Card accessibilityLabel={accessibilityLabel} style={styles.card}>
       <View style={styles.day}>
-        <AppText variant="secondary">{formatDate(date, 'medium')}</AppText>
+        <AppText variant="secondary">
+          {formatDate(date, 'medium')}
+          {blank && ` · worn ${wornHours} h`}
+        </AppText>
         <View style={styles.energy}>
           <AppText variant="value">{energy ?? MISSING_VALUE}</AppText>
           {energy !== null && <AppText variant="secondary">kcal</AppText>}
-          {blank && <AppText variant="secondary">{`worn ${wornHours} h`}</AppText>}
         </View>
       </View>
       <View style={styles.morning}>
@@ -55,7 +57,7 @@ const styles = StyleSheet.create({
     marginBottom: SPACING.tile,
     paddingVertical: SPACING.content,
   },
-  day: { flexGrow: 1 },
+  day: { flexGrow: 1, flexShrink: 1 },
   energy: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
   morning: { flexDirection: 'row', alignItems: 'center', gap: SPACING.section },
 });

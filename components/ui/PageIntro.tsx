@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { COLORS } from '@/constants/colors';
 import type { IconName } from '@/constants/inputs';
 import { SPACING } from '@/constants/spacing';
 
-import { AppText } from './AppText';
+import { CenteredMessage } from './CenteredMessage';
 import { IconCircle } from './Icon';
 
 interface PageIntroProps {
@@ -17,23 +16,17 @@ interface PageIntroProps {
   isFullHeight?: boolean;
 }
 
-export function PageIntro(props: PageIntroProps): ReactElement {
-  const { icon, color, title, message, isFullHeight } = props;
+export function PageIntro({ icon, color, isFullHeight, ...text }: PageIntroProps): ReactElement {
   return (
-    <View style={[styles.intro, isFullHeight && styles.fullHeight]}>
-      <IconCircle name={icon} color={color} size={80} />
-      <AppText variant="heading" role="heading" isCentered style={styles.title}>
-        {title}
-      </AppText>
-      <AppText color={COLORS.secondaryText} isCentered>
-        {message}
-      </AppText>
-    </View>
+    <CenteredMessage
+      {...text}
+      graphic={<IconCircle name={icon} color={color} size={80} />}
+      style={[styles.intro, isFullHeight && styles.fullHeight]}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  intro: { alignItems: 'center', gap: SPACING.tile, paddingVertical: SPACING.card },
+  intro: { paddingVertical: SPACING.card },
   fullHeight: { flexGrow: 1, justifyContent: 'center', paddingBottom: 48 },
-  title: { marginTop: SPACING.tile },
 });

@@ -41,7 +41,7 @@ export const SCENARIO_GROUPS = {
   },
   Scored: {
     typical: {},
-    'well-above-baseline': { lastNight: { hrvMs: 72, rhrBpm: 51, sleepMin: 545 } },
+    'well-above-baseline': { lastNight: { hrvMs: 61, rhrBpm: 52, sleepMin: 515 } },
     'near-baseline': { lastNight: { hrvMs: 53.4, rhrBpm: 55, sleepMin: 475 } },
     'below-baseline': { lastNight: { hrvMs: 49, rhrBpm: 56, sleepMin: 452 } },
     illness: {

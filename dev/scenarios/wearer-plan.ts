@@ -61,7 +61,7 @@ export function planWearer(options: WearerOptions): NightPlan[] {
       hrvReadingCount: 4 + Math.floor(getUniform() * 5),
       hrvSource: WATCH_SOURCE,
       rhrBpm: Math.round(55 - 1.2 * recovery + 2 * getNormal()),
-      wakeMinute: Math.round(clampValue(6.7 * 60 + 18 * getNormal(), 330, 480)),
+      wakeMinute: Math.round(clampValue(6.5 * 60 + 18 * getNormal(), 330, 420)),
       sleepMin: Math.round(clampValue(452 + 8 * recovery + 32 * getNormal(), 300, 560)),
       napMin: getUniform() < 0.05 ? 35 : 0,
       afternoonSleepMin: 0,

@@ -40,6 +40,12 @@ describe('computeTrends', () => {
     expect(inputs.map(({ averageValue }) => averageValue)).toEqual([50, 56, 390]);
   });
 
+  test('leaves sleep that an empty battery cut short out of the average', () => {
+    const cutShort = { ...readings.at(-1), reasonCode: 'insufficientWearTime' };
+    const { inputs } = computeTrends([...readings.slice(0, -1), cutShort], TODAY, 3);
+    expect(inputs[2].averageValue).toBe(420);
+  });
+
   test('has no averages without readings', () => {
     const { averageScore, inputs } = computeTrends([], TODAY, 7);
     expect(averageScore).toBeNull();

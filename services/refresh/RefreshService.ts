@@ -43,7 +43,7 @@ export class RefreshService {
   private async runRefresh(): Promise<void> {
     if (this.storage.isClosed) return;
     const time = readTime(this.dependencies.clock);
-    this.store.setState({ ...time, isRefreshing: true });
+    this.store.setState({ ...time, isRefreshing: true, refreshFailure: null });
     const read = await readHealth(time.today, this.dependencies);
     try {
       await this.storage.runExclusively(async (database) => {

@@ -4,7 +4,12 @@ import { Linking, RefreshControl } from 'react-native';
 import { runRefresh } from '@/dev/replay/replay-scenario';
 
 import { buildDevice } from '../builders/app';
-import { buildBaselineSamples, buildHistorySamples, buildSleep } from '../builders/samples';
+import {
+  buildBaselineSamples,
+  buildHistorySamples,
+  buildHourlySamples,
+  buildSleep,
+} from '../builders/samples';
 import {
   flushUpdates,
   getButton,
@@ -69,6 +74,15 @@ describe('a morning without a score', () => {
     expect(screen.getByText('Turn on sleep tracking')).toBeOnTheScreen();
   });
 
+  it('does not call sleep that an empty battery cut short below normal', async () => {
+    const samples = [
+      ...buildHistorySamples({ sleepMin: 100, wakeTime: '00:40' }),
+      ...buildHourlySamples('heartRate', toMs('22:00', YESTERDAY), 3),
+    ];
+    await renderApp({ samples });
+    expect(getButton('Sleep')).toHaveAccessibleName('Sleep 1.7 h. Only part of your sleep');
+  });
+
   it('shows the score of yesterday only under its date while pending', async () => {
     await renderApp({ nowMs: toMs('04:00') });
     expect(getDisplayedScore()).toBeNull();
@@ -103,18 +117,25 @@ describe('Health access', () => {
 });
 
 describe('refreshing', () => {
+  /** Returns the function that lets the delayed reads end, without samples. */
+  function delayReads({ healthSource }) {
+    let resolveRead;
+    const read = new Promise((resolve) => (resolveRead = resolve));
+    healthSource.getSamples = () => read;
+    return () => {
+      resolveRead([]);
+      return flushUpdates();
+    };
+  }
   it('shows the stored score with a progress indicator while Health has not answered', async () => {
     const device = await buildDevice();
     await runRefresh(device);
-    let resolveRead;
-    const read = new Promise((resolve) => (resolveRead = resolve));
-    device.healthSource.getSamples = () => read;
+    const finishRead = delayReads(device);
     await renderOnDevice(device);
 
     expect(getDisplayedScore()).toBe(62);
     expect(screen.getByLabelText('Reading Health')).toBeOnTheScreen();
-    resolveRead([]);
-    await flushUpdates();
+    await finishRead();
   });
 
   it('rescores on pull', async () => {
@@ -131,6 +152,16 @@ describe('refreshing', () => {
     device.healthSource.readBehavior = 'succeed';
     await pressButtons('Try again');
     expect(getDisplayedScore()).toBe(62);
+  });
+
+  it('shows no earlier failure during a new read', async () => {
+    const device = await buildDevice();
+    device.healthSource.readBehavior = 'locked';
+    await renderOnDevice(device);
+    const finishRead = delayReads(device);
+    await returnToForegroundAt(device, toMs('08:30'));
+    expect(screen.queryByText('Health was locked')).toBeNull();
+    await finishRead();
   });
 
   it('shows no score of an earlier day as today’s after a failed read', async () => {

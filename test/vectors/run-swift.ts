@@ -12,7 +12,7 @@ export async function runSwiftTests(
   // Package.swift lists files, so a cached manifest would miss a new view.
   const { error, status } = spawnSync(
     'swift',
-    ['test', '--manifest-cache', 'none', ...swiftArguments],
+    ['test', '--disable-swift-testing', '--manifest-cache', 'none', ...swiftArguments],
     {
       cwd: path.join(__dirname, '../..'),
       env: { ...process.env, ...environment },
