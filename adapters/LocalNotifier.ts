@@ -1,5 +1,6 @@
 import {
   cancelAllScheduledNotificationsAsync,
+  dismissAllNotificationsAsync,
   getPermissionsAsync,
   requestPermissionsAsync,
   SchedulableTriggerInputTypes,
@@ -30,4 +31,5 @@ export const localNotifier: Notifier = {
   },
 
   cancel: cancelAllScheduledNotificationsAsync,
+  dismissDelivered: dismissAllNotificationsAsync,
 };

@@ -4,7 +4,7 @@ import { addDays } from '@/scoring/calendar';
 import type { IsoDate } from '@/scoring/types';
 
 import { createAppStore, createInitialState, readTime, type AppStore } from './AppState';
-import { deleteAllData, isDeletionPending, markDeletionPending } from './DataDeletion';
+import { completePendingDeletion, markDeletionPending } from './DataDeletion';
 import type { AppDependencies, Unsubscribe } from './dependencies';
 import { exportHistory } from './ExportService';
 import { RefreshService } from './refresh/RefreshService';
@@ -137,7 +137,7 @@ export class AppController {
   }
 
   private async openStorage(): Promise<void> {
-    if (await isDeletionPending(this.dependencies)) await deleteAllData(this.dependencies);
+    await completePendingDeletion(this.dependencies);
     this.storage = await Storage.open(this.dependencies.databaseFile);
     await this.runWithStorage((database) => this.loadState(database));
     if (this.store.getState().phase !== 'ready') return;

@@ -1,4 +1,5 @@
 import type { AppDependencies } from './dependencies';
+import { StorageError } from './storage/StorageFailure';
 import { publishEmptySnapshot } from './sync/SnapshotPublisher';
 
 const DELETION_PENDING_KEY = 'deletionPending';
@@ -14,15 +15,22 @@ export async function markDeletionPending({ keyValueStore }: AppDependencies): P
   }
 }
 
-export async function isDeletionPending({ keyValueStore }: AppDependencies): Promise<boolean> {
-  return (await keyValueStore.getItem(DELETION_PENDING_KEY)) !== null;
+/** Deletes all data if the marker is stored. The database must be closed. */
+export async function completePendingDeletion(dependencies: AppDependencies): Promise<void> {
+  if ((await dependencies.keyValueStore.getItem(DELETION_PENDING_KEY)) === null) return;
+  try {
+    await deleteAllData(dependencies);
+  } catch (cause) {
+    throw new StorageError('deletionIncomplete', 'A step of deleteAllData failed', { cause });
+  }
 }
 
-/** The database must be closed. Every step can be repeated, and the last one removes the marker. */
-export async function deleteAllData(dependencies: AppDependencies): Promise<void> {
+/** Every step can be repeated, and the last one removes the marker. */
+async function deleteAllData(dependencies: AppDependencies): Promise<void> {
   await dependencies.databaseFile.delete();
   await dependencies.fileSharer.deleteTemporaryFiles();
   await dependencies.notifier.cancel();
+  await dependencies.notifier.dismissDelivered();
   await dependencies.backgroundScheduler.cancel();
   await publishEmptySnapshot(dependencies);
 

@@ -1,13 +1,19 @@
-import { clearBackgroundTypes } from '@kingstinct/react-native-healthkit';
+import {
+  clearBackgroundTypes,
+  disableAllBackgroundDelivery,
+} from '@kingstinct/react-native-healthkit';
 import { registerTaskAsync, unregisterTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 
-import { flushPromises } from '@/test/builders/app';
+import { enableFakeTimers, flushPromises } from '@/test/builders/app';
 import { toMs } from '@/test/builders/time';
 
 import { createBackgroundTaskScheduler } from '../BackgroundTaskScheduler';
 
-jest.mock('@kingstinct/react-native-healthkit', () => ({ clearBackgroundTypes: jest.fn() }));
+jest.mock('@kingstinct/react-native-healthkit', () => ({
+  clearBackgroundTypes: jest.fn(),
+  disableAllBackgroundDelivery: jest.fn(),
+}));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-background-task', () => ({
   BackgroundTaskResult: { Success: 1 },
@@ -20,7 +26,9 @@ let registeredOptions;
 
 // Like the library, a second registration of the task is ignored.
 beforeEach(() => {
+  enableFakeTimers();
   registeredOptions = null;
+  jest.mocked(disableAllBackgroundDelivery).mockResolvedValue(true);
   jest.mocked(registerTaskAsync).mockImplementation(async (_, options) => {
     registeredOptions ??= options;
   });
@@ -50,6 +58,17 @@ test('cancel also ends Health background delivery', async () => {
 
   expect(registeredOptions).toBeNull();
   expect(clearBackgroundTypes).toHaveBeenCalled();
+  expect(disableAllBackgroundDelivery).toHaveBeenCalled();
+});
+
+test('a time that is requested during the task is registered only after it', async () => {
+  scheduler.subscribe(() => scheduler.scheduleAt(toMs('07:00')));
+  const [, runTask] = jest.mocked(defineTask).mock.lastCall;
+  await runTask();
+  expect(registeredOptions).toBeNull();
+
+  await jest.runAllTimersAsync();
+  expect(registeredOptions).toEqual({ minimumInterval: 360 });
 });
 
 test('the task lasts until its listener has finished', async () => {

@@ -4,7 +4,7 @@ import { getMorningRefreshTime } from '@/scoring/wake-model';
 
 import { hasScoreToday, type AppState } from '../AppState';
 
-export const BACKGROUND_RETRY_MIN = 30;
+const BACKGROUND_RETRY_MIN = 30;
 
 /**
  * Returns the next occurrence of max(predictedWake, notBefore). If that time has passed today

@@ -5,7 +5,7 @@ export interface NotificationMessage {
   body: string;
 }
 
-/** Local notifications only. */
+/** Local notifications only. They are silent, so that a reminder never wakes the wearer. */
 export interface Notifier {
   getPermission(): Promise<NotificationPermission>;
   /** Shows the system prompt, unless the wearer has already answered it. */
@@ -14,4 +14,6 @@ export interface Notifier {
   scheduleAt(timeMs: number, message: NotificationMessage): Promise<void>;
   /** Removes every notification that has not been delivered. */
   cancel(): Promise<void>;
+  /** Removes the delivered notifications from Notification Centre. */
+  dismissDelivered(): Promise<void>;
 }

@@ -3,9 +3,9 @@ import { WINDOW_END_TIME } from '@/scoring/constants';
 import type { IsoDate, TimeOfDay } from '@/scoring/types';
 
 /** Today and the next mornings. iOS does not move a scheduled reminder after travel, so it is few. */
-export const REMINDER_MORNINGS = 4;
+const REMINDER_MORNINGS = 4;
 /** Sleep usually reaches Health within 20 minutes of waking. */
-export const INVITATION_DELAY_MIN = 30;
+const INVITATION_DELAY_MIN = 30;
 
 export interface Reminder {
   date: IsoDate;

@@ -34,7 +34,7 @@ const recordSchema = z.object({
 
 type ReminderRecord = z.infer<typeof recordSchema>;
 
-/** Brings the scheduled notifications in line with the state. `seenDate` gets no reminder. */
+/** Reconciles the scheduled notifications with the state. `seenDate` gets no reminder. */
 export async function updateReminders(
   store: AppStore,
   dependencies: AppDependencies,
@@ -79,6 +79,7 @@ export async function updateReminders(
     completedDates,
     isApplied: true,
   });
+  if (seenDate === today) await notifier.dismissDelivered();
 }
 
 /** Stores `record` before scheduling, so that no failure leads to a second reminder for a date. */

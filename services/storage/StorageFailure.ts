@@ -1,4 +1,5 @@
-export type StorageFailure = 'damagedSettings' | 'newerVersion' | 'diskFull' | 'storageError';
+export type StorageFailure =
+  'damagedSettings' | 'newerVersion' | 'diskFull' | 'deletionIncomplete' | 'storageError';
 
 export class StorageError extends Error {
   override name = 'StorageError';
@@ -6,8 +7,9 @@ export class StorageError extends Error {
   constructor(
     readonly failure: StorageFailure,
     message: string,
+    options?: ErrorOptions,
   ) {
-    super(message);
+    super(message, options);
   }
 }
 

@@ -2,8 +2,8 @@ import type { Morning, ScoringSettings, WakeModel } from '@/scoring/types';
 
 import type { OpaqueReading } from './SyncChannel';
 
-export const SNAPSHOT_VERSION = 1;
-export const SNAPSHOT_READING_COUNT = 90;
+const SNAPSHOT_VERSION = 1;
+const SNAPSHOT_READING_COUNT = 90;
 
 export interface SnapshotSettings extends ScoringSettings {
   /** False in the empty snapshot that Delete all writes. */

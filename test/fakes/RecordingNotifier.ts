@@ -12,6 +12,8 @@ export class RecordingNotifier implements Notifier {
   permission: NotificationPermission = 'undetermined';
   /** What the wearer answers when the system prompt appears. */
   promptAnswer: NotificationPermission = 'granted';
+  /** How many of the delivered notifications have left Notification Centre. */
+  dismissedCount = 0;
   private notifications: RecordedNotification[] = [];
 
   constructor(private readonly getNowMs: () => number) {}
@@ -34,6 +36,10 @@ export class RecordingNotifier implements Notifier {
 
   async scheduleAt(timeMs: number, message: NotificationMessage): Promise<void> {
     this.notifications.push({ timeMs, ...message });
+  }
+
+  async dismissDelivered(): Promise<void> {
+    this.dismissedCount = this.getDelivered().length;
   }
 
   async cancel(): Promise<void> {
