@@ -13,16 +13,22 @@ import { PageIntro } from '@/components/ui/PageIntro';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { COLORS } from '@/constants/colors';
+import { useAppState } from '@/hooks/useAppController';
 import { useMorningReading } from '@/hooks/useMorningReading';
+import { useNightsUntilBaseline } from '@/hooks/useNightsUntilBaseline';
+import { HIGH_CONFIDENCE_BASELINE_NIGHTS } from '@/scoring/constants';
 
 import type { ScreenProps } from './routes';
 
 export default function ConfidenceScreen(props: ScreenProps<'Confidence'>): ReactElement {
-  const reading = useMorningReading(props.route.params.date)?.reading;
+  const { date } = props.route.params;
+  const reading = useMorningReading(date)?.reading;
+  const isToday = useAppState(({ today }) => today === date);
+  const nightsUntilBaseline = useNightsUntilBaseline(HIGH_CONFIDENCE_BASELINE_NIGHTS);
   if (!reading?.confidence) return <UnreadMorning />;
 
   const { icon, color, label, meaning } = CONFIDENCE_APPEARANCES[reading.confidence];
-  const conditions = listConfidenceConditions(reading);
+  const conditions = listConfidenceConditions(reading, nightsUntilBaseline);
   const unmetConditions = conditions.filter(({ isMet }) => !isMet);
   return (
     <Screen>
@@ -42,7 +48,7 @@ export default function ConfidenceScreen(props: ScreenProps<'Confidence'>): Reac
           </Card>
         ))}
       </Section>
-      {unmetConditions.length > 0 && (
+      {isToday && unmetConditions.length > 0 && (
         <Section title="What would raise it">
           <Card>
             {unmetConditions.map(({ remedy }) => (

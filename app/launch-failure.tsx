@@ -30,7 +30,7 @@ export default function LaunchFailureScreen({
         onPress={recover.run}
         isBusy={recover.isRunning}
       />
-      {failure !== 'diskFull' && (
+      {failure !== 'diskFull' && failure !== 'deletionIncomplete' && (
         <Button variant="destructive" label="Delete all data" onPress={deleteAll.run} />
       )}
     </FailurePage>

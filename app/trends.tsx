@@ -3,7 +3,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useChartSelection } from '@/components/charts/chart-selection';
 import { createInputSeries, createScoreSeries } from '@/components/charts/chart-series';
 import { ChartCard } from '@/components/charts/ChartCard';
-import { writeWorsePattern } from '@/components/text/trend-text';
+import { formatWorsePattern } from '@/components/text/trend-text';
 import { SelectedDayBar } from '@/components/trends/SelectedDayBar';
 import { WhatMovedItCard } from '@/components/trends/WhatMovedItCard';
 import { AppText } from '@/components/ui/AppText';
@@ -18,7 +18,7 @@ import { COLORS } from '@/constants/colors';
 import { INPUT_APPEARANCES } from '@/constants/inputs';
 import { useAppState } from '@/hooks/useAppController';
 import { useMissingTrendScoreCount, useTrends, useWorsePatterns } from '@/hooks/useTrends';
-import { formatCount } from '@/scoring/reading-text';
+import { formatCount } from '@/scoring/quantity-text';
 import { INPUT_NAMES } from '@/scoring/types';
 
 import type { ScreenProps } from './routes';
@@ -66,12 +66,7 @@ export default function TrendsScreen({ navigation }: ScreenProps<'Trends'>): Rea
   return (
     <>
       <Screen>
-        <SegmentedControl
-          accessibilityLabel="Period"
-          options={PERIODS}
-          value={dayCount}
-          onChange={setDayCount}
-        />
+        <SegmentedControl options={PERIODS} value={dayCount} onChange={setDayCount} />
         <ChartCard title={scoreSeries.name} series={scoreSeries} selection={selection} />
         <AppText variant="caption" isCentered>
           Touch or drag across a chart to look at one morning.
@@ -82,7 +77,7 @@ export default function TrendsScreen({ navigation }: ScreenProps<'Trends'>): Rea
               <Card key={pattern.input}>
                 <IconRow
                   {...INPUT_APPEARANCES[pattern.input]}
-                  title={<AppText>{writeWorsePattern(pattern)}</AppText>}
+                  title={<AppText>{formatWorsePattern(pattern)}</AppText>}
                 />
               </Card>
             ))}

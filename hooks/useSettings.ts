@@ -5,7 +5,7 @@ import type { Settings } from '@/services/storage/settings';
 import { useAppController, useAppState } from './useAppController';
 import { useAsyncAction } from './useAsyncAction';
 
-/** A slider or picker reports every step, and only the value that it rests on is saved. */
+/** A slider or picker reports every step, so the save is debounced. */
 const SAVE_DEBOUNCE_MS = 400;
 
 interface EditableSetting<Value> {

@@ -6,6 +6,7 @@ import {
   WATCH_SOURCE,
 } from './constants';
 import { countBaselineNights } from './input-results';
+import { formatCount, formatDuration } from './quantity-text';
 import { getEveningNapMin } from './sleep-checks';
 import { roundHalfUp } from './statistics';
 import type { InputName, InputResult, NightSummary, ReasonCode, ScoreChange } from './types';
@@ -47,7 +48,7 @@ const DATA_ADDED_CLAUSES: Record<InputName, string> = {
 };
 
 /** Names the measured input with the largest absolute points. The earlier input wins a tie. */
-export function writeSummary(inputs: InputResult[]): string {
+export function formatSummary(inputs: InputResult[]): string {
   const { input, points } = inputs
     .filter(({ value }) => value !== null)
     .reduce((largest, result) =>
@@ -62,13 +63,13 @@ export function writeSummary(inputs: InputResult[]): string {
 }
 
 /** The notes of a scored reading. */
-export function writeNotes(
+export function formatNotes(
   night: NightSummary,
   inputs: InputResult[],
   scoreChange: ScoreChange | null,
 ): string[] {
   const notes: string[] = [];
-  if (scoreChange) notes.push(writeScoreChangeNote(scoreChange));
+  if (scoreChange) notes.push(formatScoreChangeNote(scoreChange));
 
   for (const { input, value } of inputs) {
     if (value === null) notes.push(`No ${INPUT_NOUNS[input]} was recorded, so it adds 0 points.`);
@@ -89,29 +90,16 @@ export function writeNotes(
   const napMin = roundHalfUp(getEveningNapMin(night));
   if (napMin > 0) notes.push(`Sleep includes an evening nap of ${formatDuration(napMin)}.`);
 
-  return [...notes, ...writeLateSleepNotes(night)];
+  return [...notes, ...formatLateSleepNotes(night)];
 }
 
 /** The only note that also applies to a reading without a score. */
-export function writeLateSleepNotes(night: NightSummary): string[] {
+export function formatLateSleepNotes(night: NightSummary): string[] {
   const minutes = roundHalfUp(night.sleepAfterWindowMin);
   return minutes > 0 ? [`${formatDuration(minutes)} of sleep after noon was not counted.`] : [];
 }
 
-export function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
-}
-
-/** Formats `minutes`, rounded, as "45 min", "7 h" or "7 h 18 min". */
-export function formatDuration(minutes: number): string {
-  const wholeMinutes = roundHalfUp(minutes);
-  const hours = Math.floor(wholeMinutes / 60);
-  const remainder = wholeMinutes % 60;
-  if (hours === 0) return `${remainder} min`;
-  return remainder === 0 ? `${hours} h` : `${hours} h ${remainder} min`;
-}
-
-function writeScoreChangeNote({ previousScore, input, cause }: ScoreChange): string {
+function formatScoreChangeNote({ previousScore, input, cause }: ScoreChange): string {
   const clauses: Record<ScoreChange['cause'], string> = {
     dataAdded: DATA_ADDED_CLAUSES[input],
     dataRevised: `your ${INPUT_NOUNS[input]} was updated`,

@@ -24,7 +24,7 @@ export function selectValidSamples(samples: Sample[], type: SampleType): Sample[
   return samples.filter((sample) => sample.type === type && isValidSample(sample));
 }
 
-export function removeDuplicates(samples: Sample[]): Sample[] {
+function removeDuplicates(samples: Sample[]): Sample[] {
   const entries = samples.map((sample): [string, Sample] => [
     `${sample.start}|${sample.end}|${sample.value}|${sample.source}`,
     sample,

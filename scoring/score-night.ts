@@ -11,9 +11,9 @@ import { computeScore, computeSleepPoints } from './points';
 import {
   PENDING_SUMMARY,
   REASON_SUMMARIES,
-  writeLateSleepNotes,
-  writeNotes,
-  writeSummary,
+  formatLateSleepNotes,
+  formatNotes,
+  formatSummary,
 } from './reading-text';
 import { findScoreChange } from './score-change';
 import { hasInsufficientWear, hasOnlyEveningSleep, isSleepOutsideWindow } from './sleep-checks';
@@ -83,7 +83,7 @@ export function scoreNight(scoringInput: NightScoringInput): UnhashedReading {
       reasonCode,
       inputs: comparisons,
       summary: REASON_SUMMARIES[reasonCode],
-      notes: writeLateSleepNotes(night),
+      notes: formatLateSleepNotes(night),
     };
   }
 
@@ -97,8 +97,8 @@ export function scoreNight(scoringInput: NightScoringInput): UnhashedReading {
     confidence: getConfidence(night, inputs),
     inputs,
     whatIfPlusHourSleep: computeWhatIf(inputs, sleepTargetMin),
-    summary: writeSummary(inputs),
-    notes: writeNotes(night, inputs, scoreChange),
+    summary: formatSummary(inputs),
+    notes: formatNotes(night, inputs, scoreChange),
     scoreChange,
     isFrozen: isWindowClosed,
   };

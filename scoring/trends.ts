@@ -12,7 +12,7 @@ import {
 
 export const MIN_TREND_SCORES = 2;
 export const PATTERN_NIGHTS = 7;
-export const MIN_PATTERN_NIGHTS = 5;
+const MIN_PATTERN_NIGHTS = 5;
 
 export interface TrendDay {
   date: IsoDate;

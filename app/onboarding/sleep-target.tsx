@@ -10,7 +10,7 @@ import { Note } from '@/components/ui/Note';
 import { COLORS } from '@/constants/colors';
 import { SPACING } from '@/constants/spacing';
 import { useSettings } from '@/hooks/useSettings';
-import { formatDuration } from '@/scoring/reading-text';
+import { formatDuration } from '@/scoring/quantity-text';
 
 import type { ScreenProps } from '../routes';
 

@@ -16,7 +16,8 @@ import {
 } from '@/scoring/constants';
 import { SCORE_LEVELS } from '@/scoring/interpretation';
 import { computeHeartPoints, computeSleepPoints } from '@/scoring/points';
-import { formatCount, INPUT_LABELS } from '@/scoring/reading-text';
+import { formatCount } from '@/scoring/quantity-text';
+import { INPUT_LABELS } from '@/scoring/reading-text';
 import { INPUT_NAMES, type Confidence, type InputName } from '@/scoring/types';
 
 import { RecentInputChart } from '../charts/RecentInputChart';
@@ -86,7 +87,7 @@ export function ScoreLevelsIllustration(): ReactElement {
 
 export function HeartPointsIllustration({ input }: { input: 'hrv' | 'rhr' }): ReactElement {
   const rows = [MAX_ABS_Z, 1, 0, -1, -MAX_ABS_Z].map((deviationZ) => ({
-    label: writeDistance(deviationZ, (count) => formatCount(count, 'step'), 'At baseline'),
+    label: formatDistance(deviationZ, (count) => formatCount(count, 'step'), 'At baseline'),
     points: computeHeartPoints(input, deviationZ),
   }));
   return (
@@ -98,7 +99,7 @@ export function HeartPointsIllustration({ input }: { input: 'hrv' | 'rhr' }): Re
 
 export function SleepPointsIllustration(): ReactElement {
   const rows = [1, 0, -1, -2, -3].map((hours) => ({
-    label: writeDistance(hours, (count) => `${count} h`, 'On target'),
+    label: formatDistance(hours, (count) => `${count} h`, 'On target'),
     points: computeSleepPoints(hours * 60, 0),
   }));
   return (
@@ -136,7 +137,7 @@ export function OwnNightIllustration(): ReactElement | null {
   );
 }
 
-function writeDistance(
+function formatDistance(
   distance: number,
   formatMagnitude: (magnitude: number) => string,
   zeroLabel: string,

@@ -45,7 +45,7 @@ export const INPUT_ARTICLES: Record<InputName, Article> = {
       {
         heading: 'How it is scored',
         paragraphs: [
-          `Each step above your baseline adds ${POINTS_PER_Z.hrv} points and each step below takes ${POINTS_PER_Z.hrv}, ${writeLimits('hrv')}. ${STEP_DEFINITION}`,
+          `Each step above your baseline adds ${POINTS_PER_Z.hrv} points and each step below takes ${POINTS_PER_Z.hrv}, ${formatLimits('hrv')}. ${STEP_DEFINITION}`,
           'Counting higher as better is a simplification. In elite athletes, rises have also come with poor adaptation to training.',
         ],
         Illustration: () => <HeartPointsIllustration input="hrv" />,
@@ -75,7 +75,7 @@ export const INPUT_ARTICLES: Record<InputName, Article> = {
       {
         heading: 'How it is scored',
         paragraphs: [
-          `Each step above your baseline takes ${-POINTS_PER_Z.rhr} points, and a lower value adds a few, ${writeLimits('rhr')}. ${STEP_DEFINITION}`,
+          `Each step above your baseline takes ${-POINTS_PER_Z.rhr} points, and a lower value adds a few, ${formatLimits('rhr')}. ${STEP_DEFINITION}`,
         ],
         Illustration: () => <HeartPointsIllustration input="rhr" />,
       },
@@ -98,7 +98,7 @@ export const INPUT_ARTICLES: Record<InputName, Article> = {
       {
         heading: 'How it is scored',
         paragraphs: [
-          `Each hour above or below your target is worth ${POINTS_PER_SLEEP_HOUR} points, ${writeLimits('sleep')}. The arrow beside your sleep compares it with your usual night instead.`,
+          `Each hour above or below your target is worth ${POINTS_PER_SLEEP_HOUR} points, ${formatLimits('sleep')}. The arrow beside your sleep compares it with your usual night instead.`,
         ],
         Illustration: SleepPointsIllustration,
       },
@@ -114,7 +114,7 @@ export const INPUT_ARTICLES: Record<InputName, Article> = {
   },
 };
 
-function writeLimits(input: InputName): string {
+function formatLimits(input: InputName): string {
   const { min, max } = POINTS_RANGES[input];
   return `within limits of ${formatPoints(min)} and ${formatPoints(max)}`;
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { INPUT_APPEARANCES } from '@/constants/inputs';
 import { SPACING } from '@/constants/spacing';
-import { formatDuration } from '@/scoring/reading-text';
+import { formatDuration } from '@/scoring/quantity-text';
 import type { InputResult } from '@/scoring/types';
 
 import { BaselineProgress } from '../morning/BaselineProgress';

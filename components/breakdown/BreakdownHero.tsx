@@ -4,9 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { COLORS } from '@/constants/colors';
 import { INPUT_APPEARANCES } from '@/constants/inputs';
 import { SPACING } from '@/constants/spacing';
-import { toLocalDate, toLocalTime } from '@/scoring/calendar';
+import { useAppController } from '@/hooks/useAppController';
+import { toLocalDate, toLocalTime, type GetUtcOffsetMin } from '@/scoring/calendar';
 import { hasBand } from '@/scoring/interpretation';
-import { formatCount, formatDuration, INPUT_NOUNS } from '@/scoring/reading-text';
+import { formatCount, formatDuration } from '@/scoring/quantity-text';
+import { INPUT_NOUNS } from '@/scoring/reading-text';
 import { findMainSleep } from '@/scoring/sleep-checks';
 import type { InputName, InputResult, MorningReading, NightSummary } from '@/scoring/types';
 
@@ -25,6 +27,7 @@ interface BreakdownHeroProps {
 
 /** The value, its band, and when it was measured. */
 export function BreakdownHero({ result, reading, night }: BreakdownHeroProps): ReactElement {
+  const { clock } = useAppController().dependencies;
   const { input, value, band } = result;
   const { icon, color, unit } = INPUT_APPEARANCES[input];
   if (value === null) {
@@ -52,16 +55,24 @@ export function BreakdownHero({ result, reading, night }: BreakdownHeroProps): R
         />
       )}
       <AppText variant="secondary" isCentered>
-        {writeMeasurementTime(input, night)}
+        {formatMeasurementTime(input, night, clock.getUtcOffsetMin)}
       </AppText>
     </View>
   );
 }
 
-function writeMeasurementTime(input: InputName, night: NightSummary): string {
+function formatMeasurementTime(
+  input: InputName,
+  night: NightSummary,
+  getUtcOffsetMin: GetUtcOffsetMin,
+): string {
   const { hrv, rhr, sleep, window } = night;
+  // Only the device's zone knows of a daylight-saving change. After travel, the stored offset applies.
+  const isSameZone = getUtcOffsetMin(window.end) === window.utcOffsetMin;
   const formatTimestamp = (timestampMs: number): string =>
-    formatTime(toLocalTime(timestampMs, window.utcOffsetMin));
+    formatTime(
+      toLocalTime(timestampMs, isSameZone ? getUtcOffsetMin(timestampMs) : window.utcOffsetMin),
+    );
 
   if (input === 'rhr' && rhr) {
     // The middle of the sample, because one that ends just after midnight describes the day before.

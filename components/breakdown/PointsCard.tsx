@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { TENTHS_FRACTION } from '@/scoring/constants';
 import { getDecimalCount } from '@/scoring/interpretation';
-import { formatDuration } from '@/scoring/reading-text';
+import { formatDuration } from '@/scoring/quantity-text';
 import type { InputResult, MorningReading } from '@/scoring/types';
 
 import { PointsBar, PointsText } from '../morning/Points';
@@ -32,14 +32,14 @@ export function PointsCard({ result, reading }: PointsCardProps): ReactElement {
         </AppText>
       </View>
       <PointsBar input={input} points={points} isStandalone />
-      {writePointsNotes(result, reading).map((note) => (
+      {formatPointsNotes(result, reading).map((note) => (
         <Note key={note} text={note} />
       ))}
     </Card>
   );
 }
 
-function writePointsNotes(result: InputResult, reading: MorningReading): string[] {
+function formatPointsNotes(result: InputResult, reading: MorningReading): string[] {
   const { input, value, points, minPoints, maxPoints } = result;
   if (reading.state !== 'scored') return ['This morning has no score, so there are no points.'];
   if (value === null) return ['A missing input adds 0 points and lowers confidence.'];

@@ -1,13 +1,15 @@
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { COLORS } from '@/constants/colors';
 import { useAppController } from '@/hooks/useAppController';
 import { clampValue } from '@/scoring/statistics';
+import type { IsoDate } from '@/scoring/types';
 import type { Haptics } from '@/services/dependencies';
 
 import { formatDate } from '../text/format';
+import { Adjustable } from '../ui/Adjustable';
 import type { ChartGeometry } from './chart-geometry';
 import { useSelectedIndex, type ChartSelection } from './chart-selection';
 import type { ChartSeries } from './chart-series';
@@ -15,7 +17,6 @@ import type { ChartSeries } from './chart-series';
 const MARKER_SIZE = 14;
 /** A drag selects after this horizontal distance, and yields to scrolling after the vertical one. */
 const DRAG_THRESHOLD = { x: 6, y: 12 };
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface ChartSelectorProps {
   series: ChartSeries;
@@ -45,49 +46,46 @@ export function ChartSelector({ series, geometry, selection }: ChartSelectorProp
     return Gesture.Race(drag, Gesture.Tap().runOnJS(true).onStart(selectAt));
   }, [geometry, haptics, name, points, selection]);
 
-  function adjustSelection({ nativeEvent }: AccessibilityActionEvent): void {
-    const step = nativeEvent.actionName === 'increment' ? 1 : -1;
-    selectDate(
-      selection,
-      points[clampValue(spokenIndex + step, 0, points.length - 1)].date,
-      haptics,
-    );
+  function moveSelection(direction: number): void {
+    const index = clampValue(spokenIndex + direction, 0, points.length - 1);
+    selectDate(selection, points[index].date, haptics);
   }
 
   const spokenValue = value === null ? 'no value' : `${valueText} ${unit}`.trim();
   const overview = `${name} chart, ${points.length} days. Average ${averageText} ${unit}`.trim();
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View
-        accessible
-        accessibilityRole="adjustable"
-        aria-label={referenceLabel ? `${overview}. ${referenceLabel}` : overview}
-        aria-valuemin={0}
-        aria-valuemax={points.length - 1}
-        aria-valuenow={spokenIndex}
-        aria-valuetext={`${formatDate(date, 'long')}, ${spokenValue}`}
-        accessibilityActions={ADJUST_ACTIONS}
-        onAccessibilityAction={adjustSelection}
-        style={StyleSheet.absoluteFill}
-      >
-        {selectedIndex >= 0 && (
-          <View
-            style={[
-              styles.rule,
-              { left: geometry.getX(selectedIndex), height: geometry.plotBottom },
-            ]}
-          >
-            {value !== null && (
-              <View style={[styles.marker, { top: geometry.getY(value), borderColor: color }]} />
-            )}
-          </View>
-        )}
+      <View style={StyleSheet.absoluteFill}>
+        <Adjustable
+          accessibilityLabel={referenceLabel ? `${overview}. ${referenceLabel}` : overview}
+          value={{
+            min: 0,
+            max: points.length - 1,
+            now: spokenIndex,
+            text: `${formatDate(date, 'long')}, ${spokenValue}`,
+          }}
+          onAdjust={moveSelection}
+          style={StyleSheet.absoluteFill}
+        >
+          {selectedIndex >= 0 && (
+            <View
+              style={[
+                styles.rule,
+                { left: geometry.getX(selectedIndex), height: geometry.plotBottom },
+              ]}
+            >
+              {value !== null && (
+                <View style={[styles.marker, { top: geometry.getY(value), borderColor: color }]} />
+              )}
+            </View>
+          )}
+        </Adjustable>
       </View>
     </GestureDetector>
   );
 }
 
-function selectDate(selection: ChartSelection, date: string, haptics: Haptics): void {
+function selectDate(selection: ChartSelection, date: IsoDate, haptics: Haptics): void {
   if (selection.getState().date === date) return;
   selection.setState({ date });
   haptics.playSelection();

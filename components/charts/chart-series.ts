@@ -57,7 +57,7 @@ export function createInputSeries({ days, inputs }: Trends, input: InputName): C
     mark: input === 'sleep' ? 'bars' : 'line',
     points,
     averageText: formatInputNumber({ input, value: null, baseline: null }, averageValue),
-    referenceLabel: writeReferenceLabel(input, points),
+    referenceLabel: formatReferenceLabel(input, points),
   };
 }
 
@@ -75,7 +75,7 @@ function createInputPoint({ date, reading }: TrendDay, input: InputName): ChartP
   };
 }
 
-function writeReferenceLabel(input: InputName, points: ChartPoint[]): string | null {
+function formatReferenceLabel(input: InputName, points: ChartPoint[]): string | null {
   const references = points.flatMap(({ reference }) => reference ?? []);
   const latest = references.at(-1);
   if (latest === undefined) return null;

@@ -7,7 +7,7 @@ import { INPUT_LABELS } from '@/scoring/reading-text';
 import type { InputResult, MorningReading } from '@/scoring/types';
 
 import { formatInputNumber } from '../text/format';
-import { writeComparison, writeInputAccessibilityLabel } from '../text/input-text';
+import { formatComparison, formatInputAccessibilityLabel } from '../text/input-text';
 import { AppText } from '../ui/AppText';
 import { PressableCard } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -28,7 +28,7 @@ export function InputRow({ result, reading, onPress }: InputRowProps): ReactElem
   const isScored = reading.state === 'scored';
   return (
     <PressableCard
-      accessibilityLabel={writeInputAccessibilityLabel(result, reading)}
+      accessibilityLabel={formatInputAccessibilityLabel(result, reading)}
       onPress={onPress}
     >
       <IconRow
@@ -47,7 +47,7 @@ export function InputRow({ result, reading, onPress }: InputRowProps): ReactElem
             )}
           </View>
         }
-        subtitle={writeComparison(result, reading)}
+        subtitle={formatComparison(result, reading)}
         accessory={isScored && <PointsText points={wholePoints} />}
         hasChevron
       />

@@ -2,10 +2,12 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { COLORS } from '@/constants/colors';
 import { useAppState } from '@/hooks/useAppController';
+import { useNightsUntilBaseline } from '@/hooks/useNightsUntilBaseline';
+import { MIN_BASELINE_NIGHTS } from '@/scoring/constants';
 import { hasOnlyInBedSamples } from '@/scoring/sleep-checks';
 import type { InputName, MorningReading, NightSummary } from '@/scoring/types';
 
-import { REASON_ICONS, writeNoScoreMessage, writeNoScoreTitle } from '../text/no-score-text';
+import { REASON_ICONS, formatNoScoreMessage, formatNoScoreTitle } from '../text/no-score-text';
 import { Card } from '../ui/Card';
 import { Note } from '../ui/Note';
 import { NoticeCard } from '../ui/NoticeCard';
@@ -90,14 +92,15 @@ function NoScoreOverview(props: MorningExplanationProps): ReactElement | null {
   const { reading, night, isToday, notices } = props;
   const { reasonCode, notes, inputs } = reading;
   const isWindowOpen = useAppState(({ nowMs }) => nowMs < night.window.end);
-  const context = { reading, night, isToday, isWindowOpen };
+  const nightsUntilScore = useNightsUntilBaseline(MIN_BASELINE_NIGHTS);
+  const context = { reading, night, isToday, isWindowOpen, nightsUntilScore };
   if (reasonCode === null) return null;
   return (
     <>
       <NoScoreHero
         icon={REASON_ICONS[reasonCode]}
-        title={writeNoScoreTitle(context)}
-        message={writeNoScoreMessage(reasonCode, context)}
+        title={formatNoScoreTitle(context)}
+        message={formatNoScoreMessage(reasonCode, context)}
       />
       {notices}
       {hasOnlyInBedSamples(night) && (

@@ -7,7 +7,7 @@ import { COLORS } from '@/constants/colors';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { MS_PER_HOUR, toLocalTime } from '@/scoring/calendar';
 import { containsTime } from '@/scoring/intervals';
-import { formatCount, formatDuration } from '@/scoring/reading-text';
+import { formatCount, formatDuration } from '@/scoring/quantity-text';
 import { clampValue } from '@/scoring/statistics';
 import type { NightSummary, NightWindow } from '@/scoring/types';
 

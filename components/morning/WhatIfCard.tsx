@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { COLORS } from '@/constants/colors';
 import { WHAT_IF_SLEEP_MIN } from '@/scoring/constants';
-import { formatDuration } from '@/scoring/reading-text';
+import { formatDuration } from '@/scoring/quantity-text';
 
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';

@@ -4,8 +4,8 @@ import { COLORS } from '@/constants/colors';
 import { useAppController, useAppState } from '@/hooks/useAppController';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useSettings } from '@/hooks/useSettings';
-import { addDays } from '@/scoring/calendar';
-import { BASELINE_NIGHTS, MIN_BASELINE_NIGHTS } from '@/scoring/constants';
+import { isResetInEffect, isResetPending } from '@/scoring/baseline-status';
+import { MIN_BASELINE_NIGHTS } from '@/scoring/constants';
 
 import { SAVE_FAILED_MESSAGE } from '../text/failure-text';
 import { formatDate } from '../text/format';
@@ -31,8 +31,8 @@ export function BaselineResetSetting(): ReactElement {
     }
   });
 
-  const isPending = baselineResetAt !== null && baselineResetAt > today;
-  const isInEffect = baselineResetAt !== null && baselineResetAt > addDays(today, -BASELINE_NIGHTS);
+  const isPending = isResetPending(baselineResetAt, today);
+  const isInEffect = baselineResetAt !== null && isResetInEffect(baselineResetAt, today);
   return (
     <>
       {isInEffect && (

@@ -6,7 +6,7 @@ import { useAppController } from '@/hooks/useAppController';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useDeleteAllData } from '@/hooks/useDeleteAllData';
 import { useStoredQuery } from '@/hooks/useStoredQuery';
-import { formatCount } from '@/scoring/reading-text';
+import { formatCount } from '@/scoring/quantity-text';
 
 import { AppText } from '../ui/AppText';
 import { PressableCard } from '../ui/Card';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Switch } from 'react-native';
+import { StyleSheet, Switch } from 'react-native';
 
 import { COLORS } from '@/constants/colors';
 
@@ -22,7 +22,8 @@ export function ReminderRow({ isEnabled, subtitle, onChange }: ReminderRowProps)
       subtitle={subtitle}
       accessory={
         <Switch
-          aria-label={TITLE}
+          accessibilityLabel={TITLE}
+          style={styles.switch}
           value={isEnabled}
           onValueChange={onChange}
           trackColor={{ true: COLORS.better, false: COLORS.selected }}
@@ -32,3 +33,5 @@ export function ReminderRow({ isEnabled, subtitle, onChange }: ReminderRowProps)
     />
   );
 }
+
+const styles = StyleSheet.create({ switch: { alignSelf: 'center' } });

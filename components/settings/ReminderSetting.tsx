@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { useAppController, useAppState } from '@/hooks/useAppController';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
@@ -17,18 +17,25 @@ export function ReminderSetting(): ReactElement {
   const { isReminderEnabled, notBefore } = useSettings();
   const permission = useAppState((state) => state.notificationPermission);
   const morningTime = useAppState((state) => getMorningRefreshTime(state.wakeModel, notBefore));
-  const toggle = useAsyncAction((isEnabled: boolean) => controller.setReminderEnabled(isEnabled));
+  // iOS moves a switch back unless its value changes at once, before the save has ended.
+  const [draft, setDraft] = useState<boolean | null>(null);
+  const toggle = useAsyncAction(async (value: boolean) => {
+    setDraft(value);
+    await controller.setReminderEnabled(value).finally(() => setDraft(null));
+  });
   const openSettings = useAsyncAction(controller.dependencies.openSystemSettings);
 
-  const isEnabled = isReminderEnabled && permission === 'granted';
+  const isEnabled = draft ?? isReminderEnabled;
+  const isRefused = isEnabled && permission === 'denied';
+  const status = isRefused ? 'Not allowed' : `Soon after ${formatTime(morningTime)}`;
   return (
     <Card>
       <ReminderRow
         isEnabled={isEnabled}
-        subtitle={isEnabled ? `Soon after ${formatTime(morningTime)}` : 'Off'}
+        subtitle={isEnabled ? status : 'Off'}
         onChange={toggle.run}
       />
-      {isReminderEnabled && permission === 'denied' ? (
+      {isRefused ? (
         <>
           <Note isError text="Notifications are turned off for Dawnline in Settings." />
           <Button variant="secondary" label="Open Settings" onPress={openSettings.run} />

@@ -4,7 +4,7 @@ import { COLORS } from '@/constants/colors';
 import { useAppState } from '@/hooks/useAppController';
 import { useMorningReading } from '@/hooks/useMorningReading';
 import { useEditableSetting } from '@/hooks/useSettings';
-import { formatDuration } from '@/scoring/reading-text';
+import { formatDuration } from '@/scoring/quantity-text';
 
 import { SAVE_FAILED_MESSAGE } from '../text/failure-text';
 import { AppText } from '../ui/AppText';

@@ -2,7 +2,8 @@ import { COLORS } from '@/constants/colors';
 import type { IconName } from '@/constants/inputs';
 import { HIGH_CONFIDENCE_BASELINE_NIGHTS, HIGH_CONFIDENCE_HRV_READINGS } from '@/scoring/constants';
 import { countBaselineNights } from '@/scoring/input-results';
-import { formatCount, INPUT_NOUNS } from '@/scoring/reading-text';
+import { formatCount } from '@/scoring/quantity-text';
+import { INPUT_NOUNS } from '@/scoring/reading-text';
 import type { Confidence, MorningReading } from '@/scoring/types';
 
 import { formatList } from './format';
@@ -44,7 +45,10 @@ export interface ConfidenceCondition {
 }
 
 /** The three conditions of high confidence, as they stand for `reading`. */
-export function listConfidenceConditions(reading: MorningReading): ConfidenceCondition[] {
+export function listConfidenceConditions(
+  reading: MorningReading,
+  nightsUntilBaseline: number,
+): ConfidenceCondition[] {
   const missingNouns = reading.inputs
     .filter(({ value }) => value === null)
     .map(({ input }) => INPUT_NOUNS[input]);
@@ -70,7 +74,7 @@ export function listConfidenceConditions(reading: MorningReading): ConfidenceCon
       title: `A baseline of ${HIGH_CONFIDENCE_BASELINE_NIGHTS} nights`,
       isMet: baselineNights >= HIGH_CONFIDENCE_BASELINE_NIGHTS,
       status: `Yours has ${formatCount(baselineNights, 'night')}`,
-      remedy: `${formatCount(HIGH_CONFIDENCE_BASELINE_NIGHTS - baselineNights, 'more night')} with your watch will make the baseline long enough.`,
+      remedy: `${formatCount(nightsUntilBaseline, 'more night')} with your watch will make the baseline long enough.`,
     },
   ];
 }

@@ -47,6 +47,12 @@ export const FAILURE_TEXTS: Record<RefreshFailure, FailureText> = {
     title: 'Your history couldn’t be opened',
     message: 'Nothing has been deleted. If trying again doesn’t help, restart your iPhone.',
   },
+  deletionIncomplete: {
+    icon: 'trash-outline',
+    title: 'Deleting didn’t finish',
+    message:
+      'Some of your data may be left. Try again, and if that doesn’t help, restart your iPhone.',
+  },
   newerVersion: {
     icon: 'arrow-up-circle-outline',
     title: 'Dawnline needs an update',

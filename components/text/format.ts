@@ -3,6 +3,7 @@
 import { INPUT_APPEARANCES } from '@/constants/inputs';
 import { MS_PER_MINUTE, toMinuteOfDay } from '@/scoring/calendar';
 import { getDecimalCount } from '@/scoring/interpretation';
+import { roundHalfUp } from '@/scoring/statistics';
 import type { InputName, InputResult, IsoDate, TimeOfDay } from '@/scoring/types';
 
 export const MISSING_VALUE = '—';
@@ -26,8 +27,10 @@ const DATE_FORMATS = {
 
 const TIME_FORMAT = createDateFormat({ timeStyle: 'short' });
 
+/** Rounds half up first, because `Intl` on iOS rounds half to even, unlike the watch. */
 export function formatNumber(value: number, decimalCount: 0 | 1 = 0): string {
-  return NUMBER_FORMATS[decimalCount].format(value);
+  const scale = 10 ** decimalCount;
+  return NUMBER_FORMATS[decimalCount].format(roundHalfUp(value * scale) / scale);
 }
 
 /** Formats with a sign, unless the value rounds to zero. */

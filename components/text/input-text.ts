@@ -11,7 +11,7 @@ export const BAND_LABELS: Record<Band, string> = {
 };
 
 /** Names the line that `result` is compared with. */
-export function writeComparison(result: InputResult, reading: MorningReading): string {
+export function formatComparison(result: InputResult, reading: MorningReading): string {
   const { input, value, baseline } = result;
   if (value !== null && isPartialSleep(input, reading)) return 'Only part of your sleep';
   if (input === 'sleep') {
@@ -21,13 +21,16 @@ export function writeComparison(result: InputResult, reading: MorningReading): s
   return baseline === null ? 'No baseline yet' : `Baseline ${formatInputValue(result, baseline)}`;
 }
 
-export function writeInputAccessibilityLabel(result: InputResult, reading: MorningReading): string {
+export function formatInputAccessibilityLabel(
+  result: InputResult,
+  reading: MorningReading,
+): string {
   const { input, value, band, wholePoints, minPoints, maxPoints } = result;
   const range = `${formatPoints(minPoints)} to ${formatPoints(maxPoints)}`;
   return [
     `${INPUT_LABELS[input]} ${value === null ? 'not recorded' : formatInputValue(result, value)}`,
     ...(hasBand(result, reading) ? [BAND_LABELS[band]] : []),
-    writeComparison(result, reading),
+    formatComparison(result, reading),
     ...(reading.state === 'scored'
       ? [`${formatPoints(wholePoints)} points, in a range of ${range}`]
       : []),

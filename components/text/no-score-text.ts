@@ -1,9 +1,8 @@
 import type { IconName } from '@/constants/inputs';
-import { addDays } from '@/scoring/calendar';
-import { BASELINE_NIGHTS, MIN_BASELINE_NIGHTS } from '@/scoring/constants';
-import { getInputValues } from '@/scoring/night-summary';
-import { formatCount, formatDuration } from '@/scoring/reading-text';
-import { hasOnlyEveningSleep, hasOnlyInBedSamples, hasReliableSleep } from '@/scoring/sleep-checks';
+import { isResetInEffect } from '@/scoring/baseline-status';
+import { MIN_BASELINE_NIGHTS } from '@/scoring/constants';
+import { formatCount, formatDuration } from '@/scoring/quantity-text';
+import { hasOnlyEveningSleep, hasOnlyInBedSamples } from '@/scoring/sleep-checks';
 import type { MorningReading, NightSummary, ReasonCode } from '@/scoring/types';
 
 import { formatDate } from './format';
@@ -23,24 +22,25 @@ export interface NoScoreContext {
   /** Only today's text says what to do next. */
   isToday: boolean;
   isWindowOpen: boolean;
+  nightsUntilScore: number;
 }
 
-export function writeNoScoreTitle({ reading: { summary }, isToday }: NoScoreContext): string {
+export function formatNoScoreTitle({ reading: { summary }, isToday }: NoScoreContext): string {
   const reason = `${summary[0].toLowerCase()}${summary.slice(1)}`;
   return `${isToday ? 'No score today' : 'No score'} –\n${reason}`;
 }
 
-export function writeNoScoreMessage(reasonCode: ReasonCode, context: NoScoreContext): string {
-  const [fact, nextStep] = writeSentences(reasonCode, context);
+export function formatNoScoreMessage(reasonCode: ReasonCode, context: NoScoreContext): string {
+  const [fact, nextStep] = formatSentences(reasonCode, context);
   return context.isToday ? `${fact} ${nextStep}`.trim() : fact;
 }
 
-function writeSentences(reasonCode: ReasonCode, context: NoScoreContext): [string, string] {
+function formatSentences(reasonCode: ReasonCode, context: NoScoreContext): [string, string] {
   const { night } = context;
   const syncStep = 'If you wore your watch, keep it near your iPhone and pull down to refresh.';
   switch (reasonCode) {
     case 'insufficientBaseline':
-      return [`${writeResetSentence(context)}${writeBaselineSentence(context)}`, ''];
+      return [`${formatResetSentence(context)}${formatBaselineSentence(context)}`, ''];
     case 'missingAllInputs':
       return ['Dawnline found no HRV, resting HR or sleep for this night.', syncStep];
     case 'missingHrvAndRhr':
@@ -67,26 +67,14 @@ function writeSentences(reasonCode: ReasonCode, context: NoScoreContext): [strin
   }
 }
 
-function writeResetSentence({ reading: { date, baselineResetAt } }: NoScoreContext): string {
-  if (baselineResetAt === null || baselineResetAt <= addDays(date, -BASELINE_NIGHTS)) return '';
+function formatResetSentence({ reading: { date, baselineResetAt } }: NoScoreContext): string {
+  if (baselineResetAt === null || !isResetInEffect(baselineResetAt, date)) return '';
   return `Your baseline restarted on ${formatDate(baselineResetAt, 'dayAndMonth')}. `;
 }
 
-function writeBaselineSentence({ reading, night, isToday }: NoScoreContext): string {
-  const nightCount = countNightsUntilScore(reading, night);
-  if (!isToday || nightCount > MIN_BASELINE_NIGHTS) {
+function formatBaselineSentence({ isToday, nightsUntilScore }: NoScoreContext): string {
+  if (!isToday || nightsUntilScore > MIN_BASELINE_NIGHTS) {
     return `Dawnline needs ${MIN_BASELINE_NIGHTS} nights of HRV, resting HR and sleep to learn your normal.`;
   }
-  const nights = formatCount(nightCount, 'more night');
-  return `Wear your watch to bed for ${nights} and your score appears.`;
-}
-
-/** Last night joins the baseline tomorrow, and the night that is scored must follow a full one. */
-function countNightsUntilScore(reading: MorningReading, night: NightSummary): number {
-  const values = getInputValues(night);
-  const counts = reading.inputs.map(({ input, baselineNights }) => {
-    const hasValue = input === 'sleep' ? hasReliableSleep(night) : values[input] !== null;
-    return baselineNights + Number(hasValue);
-  });
-  return MIN_BASELINE_NIGHTS - Math.min(...counts) + 1;
+  return `Wear your watch to bed for ${formatCount(nightsUntilScore, 'more night')} and your score appears.`;
 }

@@ -29,7 +29,7 @@ export function TodayHeader(props: TodayHeaderProps): ReactElement {
           {isRefreshing && (
             <ActivityIndicator
               accessible
-              aria-label="Reading Health"
+              accessibilityLabel="Reading Health"
               color={COLORS.secondaryText}
             />
           )}

@@ -9,6 +9,7 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useManualRefresh } from '@/hooks/useManualRefresh';
 import { useMorningReading } from '@/hooks/useMorningReading';
 import { useSettings } from '@/hooks/useSettings';
+import { isResetPending } from '@/scoring/baseline-status';
 import { MS_PER_MINUTE } from '@/scoring/calendar';
 import { MIN_BASELINE_NIGHTS, REFRESH_NIGHTS } from '@/scoring/constants';
 import { INPUT_NOUNS } from '@/scoring/reading-text';
@@ -34,13 +35,13 @@ export function TodayNotices(): ReactElement | null {
   const refreshFailure = useAppState((state) => state.refreshFailure);
   const missingInputs = useAppState((state) => state.missingInputs);
   const { baselineResetAt } = useSettings();
-  const isResetPending = baselineResetAt !== null && baselineResetAt > today;
-  if (refreshFailure === null && missingInputs.length === 0 && !isResetPending) return null;
+  const hasPendingReset = isResetPending(baselineResetAt, today);
+  if (refreshFailure === null && missingInputs.length === 0 && !hasPendingReset) return null;
   return (
     <View style={styles.notices}>
       {refreshFailure !== null && <RefreshFailureCard failure={refreshFailure} />}
       {missingInputs.length > 0 && <HealthAccessCard missingInputs={missingInputs} />}
-      {isResetPending && (
+      {hasPendingReset && (
         <NoticeCard
           icon="refresh"
           color={COLORS.hrv}

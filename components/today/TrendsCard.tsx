@@ -3,14 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { COLORS } from '@/constants/colors';
 import { useMissingTrendScoreCount, useTrends, useWorsePatterns } from '@/hooks/useTrends';
-import { formatCount } from '@/scoring/reading-text';
+import { formatCount } from '@/scoring/quantity-text';
 import type { IsoDate } from '@/scoring/types';
 
 import { createScoreSeries } from '../charts/chart-series';
 import { SeriesLegend } from '../charts/ChartLegend';
 import { DayChart } from '../charts/DayChart';
 import { formatNumber } from '../text/format';
-import { writeWorsePattern } from '../text/trend-text';
+import { formatWorsePattern } from '../text/trend-text';
 import { AppText } from '../ui/AppText';
 import { PressableCard } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -27,7 +27,7 @@ interface TrendsCardProps {
 
 export function TrendsCard({ today, onPress }: TrendsCardProps): ReactElement {
   const trends = useTrends(today, DAY_COUNT);
-  const patterns = useWorsePatterns(today).map(writeWorsePattern);
+  const patterns = useWorsePatterns(today).map(formatWorsePattern);
   const missingScoreCount = useMissingTrendScoreCount();
   const series = useMemo(() => createScoreSeries(trends), [trends]);
 

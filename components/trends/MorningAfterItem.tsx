@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { COLORS } from '@/constants/colors';
 import { SPACING } from '@/constants/spacing';
+import { formatCount } from '@/scoring/quantity-text';
 import type { MorningAfterRow } from '@/services/storage/ActivityRepository';
 
 import { formatDate, formatNumber, MISSING_VALUE } from '../text/format';
@@ -17,7 +18,7 @@ export const MorningAfterItem = memo(function MorningAfterItem(row: MorningAfter
   const accessibilityLabel = [
     formatDate(date, 'long'),
     energy === null ? 'No active energy shown' : `${energy} kilocalories`,
-    ...(blank ? [`Watch worn for ${wornHours} hours`] : []),
+    ...(blank ? [`Watch worn for ${formatCount(wornHours, 'hour')}`] : []),
     nextMorningScore === null ? 'No score next morning' : `Next morning ${nextMorningScore}`,
   ].join('. ');
   return (

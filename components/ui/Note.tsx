@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { COLORS } from '@/constants/colors';
 import { SPACING } from '@/constants/spacing';
@@ -13,6 +13,10 @@ interface NoteProps {
 }
 
 export function Note({ text, isError }: NoteProps): ReactElement {
+  useEffect(() => {
+    if (isError) AccessibilityInfo.announceForAccessibility(text);
+  }, [isError, text]);
+
   const color = isError ? COLORS.worse : COLORS.secondaryText;
   return (
     <View style={styles.note} accessible role={isError ? 'alert' : undefined}>

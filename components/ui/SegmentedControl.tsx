@@ -7,23 +7,22 @@ import { MIN_TOUCH_SIZE, PRESSED_OPACITY } from '@/constants/spacing';
 import { AppText } from './AppText';
 
 interface SegmentedControlProps<Value> {
-  accessibilityLabel: string;
   options: { label: string; value: Value }[];
   value: Value;
   onChange: (value: Value) => void;
 }
 
 export function SegmentedControl<Value>(props: SegmentedControlProps<Value>): ReactElement {
-  const { accessibilityLabel, options, value, onChange } = props;
+  const { options, value, onChange } = props;
   return (
-    <View role="tablist" aria-label={accessibilityLabel} style={styles.track}>
+    <View style={styles.track}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
           <Pressable
             key={option.label}
-            role="tab"
-            aria-selected={isSelected}
+            role="button"
+            accessibilityState={{ selected: isSelected }}
             onPress={() => onChange(option.value)}
             style={({ pressed }) => [styles.segment, pressed && styles.pressed]}
           >

@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from 'playwright-core';
 
 import { MIN_TOUCH_SIZE } from '@/constants/spacing';
@@ -7,7 +7,7 @@ const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
 /** A phone has no keyboard focus. */
 const KEYBOARD_RULES = ['scrollable-region-focusable'];
 /** A switch is left out, because iOS draws it and sets its touch target. */
-const CONTROL_SELECTOR = '[role=button], [role=tab], [role=slider], input:not([role=switch])';
+const CONTROL_SELECTOR = '[role=button],  [role=slider], input:not([role=switch])';
 
 /** Checks labels, roles and text contrast with axe. */
 export async function findWcagViolations(page: Page): Promise<string[]> {

@@ -72,10 +72,10 @@ export async function openScenario(
   return { page, problems };
 }
 
-/** Finds the visible button or tab whose label starts with `label`. */
+/** Finds the visible button whose label starts with `label`. */
 export function findControl(page: Page, label: string): Locator {
   const name = new RegExp(`^${label}`);
-  return page.getByRole('button', { name }).or(page.getByRole('tab', { name })).last();
+  return page.getByRole('button', { name }).last();
 }
 
 export async function pressControls(page: Page, ...labels: string[]): Promise<void> {

@@ -39,7 +39,7 @@ const STATES: [name: string, ScenarioName, expectedText: string | null, ...Step[
   ['today-baseline-building', 'baseline-building', 'baseline building'],
   ['today-missing-all-inputs', 'missing-all-inputs', 'no HRV, resting HR or sleep'],
   ['today-missing-hrv-and-resting-hr', 'missing-hrv-and-resting-hr', 'no HRV or resting HR'],
-  ['today-missing-sleep', 'missing-sleep', 'no sleep data'],
+  ['today-missing-sleep', 'missing-sleep', 'hasn’t arrived yet'],
   ['today-in-bed-only', 'in-bed-only', 'Turn on sleep tracking'],
   ['today-evening-nap-only', 'evening-nap-only', 'only an evening nap'],
   ['today-sleep-outside-window', 'sleep-outside-window', 'most sleep came after noon'],
@@ -100,6 +100,14 @@ const STATES: [name: string, ScenarioName, expectedText: string | null, ...Step[
   ['app-disk-full', 'disk-full', 'out of storage'],
   ['app-damaged-settings', 'damaged-settings', 'settings couldn’t be read'],
   ['app-newer-database', 'newer-database', 'needs an update'],
+  [
+    'app-deletion-incomplete',
+    'deletion-failure',
+    'Deleting didn’t finish',
+    'Settings',
+    'Delete all data',
+    'Delete all data',
+  ],
   ['app-error-boundary', 'settings-render-error', 'Something went wrong', 'Settings'],
 ];
 

@@ -36,6 +36,10 @@ export const DEVICE_FAULTS = {
     await database.closeAsync();
   },
 
+  failDeletion(device: FakeDevice): void {
+    device.databaseFile.delete = () => Promise.reject(new Error('Operation not permitted'));
+  },
+
   throwInTimePicker(device: FakeDevice): void {
     device.TimePicker = () => {
       throw new Error('TimePicker throws in the scenario "settings-render-error"');

@@ -115,6 +115,7 @@ export const SCENARIO_GROUPS = {
     'disk-full': { applyFault: DEVICE_FAULTS.fillDisk },
     'damaged-settings': { applyFault: DEVICE_FAULTS.damageSettings },
     'newer-database': { applyFault: DEVICE_FAULTS.upgradeDatabase },
+    'deletion-failure': { applyFault: DEVICE_FAULTS.failDeletion },
     'settings-render-error': { applyFault: DEVICE_FAULTS.throwInTimePicker },
   },
 } satisfies Record<string, Record<string, NamedScenario>>;

@@ -7,7 +7,8 @@ import {
 } from '@/test/builders/samples';
 import { toMs, YESTERDAY } from '@/test/builders/time';
 
-import { formatDuration, writeSummary } from '../reading-text';
+import { formatDuration } from '../quantity-text';
+import { formatSummary } from '../reading-text';
 
 /** A baseline of 30 nights adds no note of its own. */
 function buildSamples(night = {}, extraSamples = []) {
@@ -20,7 +21,7 @@ function getNotes(night, extraSamples) {
 
 describe('summary', () => {
   function summarizePoints(points) {
-    return writeSummary(
+    return formatSummary(
       ['hrv', 'rhr', 'sleep'].map((input, index) => ({ input, value: 1, points: points[index] })),
     );
   }

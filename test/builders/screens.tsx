@@ -18,12 +18,14 @@ const SAFE_AREA = {
   insets: { top: 59, bottom: 34, left: 0, right: 0 },
 };
 
+function TextTimePicker({ accessibilityLabel, value, onChange }) {
+  return <TextInput aria-label={accessibilityLabel} value={value} onChangeText={onChange} />;
+}
+
 /** Renders the root component on `device`, and waits for the refresh that the launch starts. */
 export async function renderOnDevice(device: FakeDevice): Promise<FakeDevice> {
   jest.spyOn(AccessibilityInfo, 'isReduceMotionEnabled').mockResolvedValue(true);
-  device.TimePicker = ({ accessibilityLabel, value, onChange }) => (
-    <TextInput aria-label={accessibilityLabel} value={value} onChangeText={onChange} />
-  );
+  device.TimePicker = TextTimePicker;
   render(
     <SafeAreaProvider initialMetrics={SAFE_AREA}>
       <Root dependencies={device} />
@@ -90,4 +92,9 @@ export async function returnToForegroundAt(device: FakeDevice, nowMs: number): P
   device.clock.nowMs = nowMs;
   act(() => device.appLifecycle.setInForeground(true));
   await flushUpdates();
+}
+
+export function slideSleepTarget(minutes: number): void {
+  const slider = screen.getByTestId('sleep-target-slider', { includeHiddenElements: true });
+  fireEvent(slider, 'valueChange', minutes);
 }

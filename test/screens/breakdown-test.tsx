@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildHistorySamples } from '../builders/samples';
+import { buildHistorySamples, buildSleep } from '../builders/samples';
 import { pressButtons, renderApp } from '../builders/screens';
+import { toMs } from '../builders/time';
 
 async function openBreakdown(label, lastNight = {}) {
   await renderApp({ samples: buildHistorySamples(lastNight) });
@@ -41,6 +42,13 @@ it('names the day on which resting HR was measured', async () => {
 it('adds hours and minutes to sleep', async () => {
   await openBreakdown('Sleep', { sleepMin: 438 });
   expect(screen.getByText(/^7 h 18 min in all/)).toBeOnTheScreen();
+});
+
+it('shows clock times across a daylight-saving change', async () => {
+  const samples = [buildSleep(toMs('22:00', '2026-03-28'), toMs('05:00', '2026-03-29'))];
+  await renderApp({ samples, timeZone: 'Europe/Berlin', nowMs: toMs('07:00', '2026-03-29') });
+  await pressButtons('Sleep');
+  expect(screen.getByText(/main sleep 11:00 PM to 7:00 AM/)).toBeOnTheScreen();
 });
 
 it('explains a missing value', async () => {

@@ -53,6 +53,16 @@ it('offers a confirmed Delete all for a database that cannot be opened', async (
   expect(getButton('Get started')).toBeOnTheScreen();
 });
 
+it('does not claim that data is safe after a Delete all that failed midway', async () => {
+  const device = await renderApp();
+  device.requestConfirmation = async () => true;
+  jest
+    .spyOn(device.syncChannel, 'writeSnapshot')
+    .mockRejectedValue(new Error('No space left on device'));
+  await pressButtons('Settings', 'Delete all data');
+  expect(screen.getByText('Deleting didn’t finish')).toBeOnTheScreen();
+});
+
 it('returns to Today from a screen that fails to render', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => undefined);
   DEVICE_FAULTS.throwInTimePicker(await renderApp());

@@ -8,6 +8,7 @@ import {
   getDisplayedScore,
   pressButtons,
   renderApp,
+  slideSleepTarget,
 } from '../builders/screens';
 
 const FRESH_INSTALL = { settings: null };
@@ -33,7 +34,7 @@ it('continues without Health after a failed request', async () => {
 it('stores the chosen sleep target and time', async () => {
   const { keyValueStore } = await renderApp(FRESH_INSTALL);
   await pressButtons('Get started', 'Continue');
-  fireEvent(screen.getByLabelText('Sleep target'), 'valueChange', 450);
+  slideSleepTarget(450);
   await pressButtons('Continue');
   fireEvent.changeText(screen.getByLabelText('Not before'), '06:15');
   await pressButtons('Finish');

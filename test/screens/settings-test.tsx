@@ -6,6 +6,7 @@ import {
   getDisplayedScore,
   pressButtons,
   renderApp,
+  slideSleepTarget,
   waitForSettings,
 } from '../builders/screens';
 import { toMs } from '../builders/time';
@@ -22,7 +23,7 @@ async function openSettings(options = {}) {
 describe('sleep target', () => {
   it('rescores today before noon, also when the screen is left at once', async () => {
     const device = await openSettings();
-    fireEvent(screen.getByLabelText('Sleep target'), 'valueChange', 420);
+    slideSleepTarget(420);
     await pressButtons('Back');
     await waitForSettings(device, { sleepTargetMin: 420 });
     expect(getDisplayedScore()).toBe(70);
@@ -36,10 +37,19 @@ describe('sleep target', () => {
     expect(screen.getByText(new RegExp(`applies from ${day} score`))).toBeOnTheScreen();
   });
 
+  it('changes by 15 minutes with a VoiceOver swipe', async () => {
+    const device = await openSettings();
+    fireEvent(screen.getByLabelText('Sleep target'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'increment' },
+    });
+    await waitForSettings(device, { sleepTargetMin: 495 });
+    expect(screen.getByLabelText('Sleep target')).toHaveAccessibilityValue({ text: '8 h 15 min' });
+  });
+
   it('shows the stored value again after a failed save', async () => {
     const { keyValueStore } = await openSettings();
     jest.spyOn(keyValueStore, 'setItem').mockRejectedValue(DISK_FULL_ERROR);
-    fireEvent(screen.getByLabelText('Sleep target'), 'valueChange', 420);
+    slideSleepTarget(420);
     await screen.findByText(/That change wasn’t saved/);
     expect(screen.getByText('8 h')).toBeOnTheScreen();
   });
@@ -108,6 +118,13 @@ describe('reminder', () => {
   it('shows the usual wake time once it is on', async () => {
     await turnOnReminder('granted');
     expect(screen.getByText('Soon after 7:00 AM')).toBeOnTheScreen();
+  });
+
+  it('drops the warning about a refusal when it is turned off', async () => {
+    await turnOnReminder('denied');
+    fireEvent(screen.getByLabelText('Morning reminder'), 'valueChange', false);
+    await flushUpdates();
+    expect(screen.queryByText(/Notifications are turned off/)).toBeNull();
   });
 
   it('points to the system settings when permission is refused', async () => {

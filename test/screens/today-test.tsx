@@ -49,6 +49,13 @@ describe('a scored morning', () => {
     expect(screen.getByText(/^10 more nights with your watch/)).toBeOnTheScreen();
   });
 
+  it('dismisses a delivered reminder once the score is visible', async () => {
+    const device = await buildDevice();
+    await device.notifier.scheduleAt(toMs('07:30'), { title: 'Good morning', body: '' });
+    await renderOnDevice(device);
+    expect(device.notifier.dismissedCount).toBe(1);
+  });
+
   it('cancels the reminder of the morning once the score is visible', async () => {
     const device = await buildDevice({ nowMs: toMs('07:10') });
     device.notifier.permission = 'granted';

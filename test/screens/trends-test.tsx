@@ -10,6 +10,7 @@ import {
   getDisplayedScore,
   pressButtons,
   renderApp,
+  slideSleepTarget,
   returnToForegroundAt,
   waitForSettings,
 } from '../builders/screens';
@@ -40,7 +41,7 @@ function getPaths(testId) {
 
 it('switches to 30 days', async () => {
   await openTrends();
-  fireEvent.press(screen.getByRole('tab', { name: '30 days' }));
+  fireEvent.press(screen.getByRole('button', { name: '30 days' }));
   expect(screen.getAllByText('30 of 30 mornings')).toHaveLength(4);
 });
 
@@ -73,7 +74,7 @@ it('names a changed sleep target', async () => {
     nowMs: toMs('13:00', addDays(TODAY, -3)),
   });
   await pressButtons('Settings');
-  fireEvent(screen.getByLabelText('Sleep target'), 'valueChange', 420);
+  slideSleepTarget(420);
   await waitForSettings(device, { sleepTargetMin: 420 });
   await returnToForegroundAt(device, toMs('08:00'));
   await pressButtons('Trends');
