@@ -46,7 +46,7 @@ function formatPointsNotes(result: InputResult, reading: MorningReading): string
 
   const notes: string[] = [];
   if (input === 'sleep') {
-    notes.push(`Sleep earns points against your ${formatDuration(reading.sleepTargetMin)} target.`);
+    notes.push(`Your ${formatDuration(reading.sleepTargetMin)} target sets these points.`);
   } else if (getDecimalCount(result) === 1) {
     notes.push(`Tenths show because you are within ${TENTHS_FRACTION * 100}% of your baseline.`);
   }

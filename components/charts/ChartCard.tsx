@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+
+import { TEXT_STYLES } from '@/constants/typography';
 
 import { formatDate } from '../text/format';
 import { AppText } from '../ui/AppText';
@@ -49,19 +51,29 @@ function ChartHeader(props: ChartCardProps & { valueCount: number }): ReactEleme
   return (
     <View accessible>
       <SplitRow>
-        <AppText variant="label">{title}</AppText>
-        <Measurement
-          variant="heading"
-          value={selected?.valueText ?? averageText}
-          unit={selected?.value === null ? '' : unit}
-        />
-      </SplitRow>
-      <SplitRow>
-        <AppText variant="secondary">{`${valueCount} of ${points.length} mornings`}</AppText>
-        <AppText variant="secondary">
-          {selected ? formatDate(selected.date, 'medium') : 'Average'}
-        </AppText>
+        <View style={styles.column}>
+          <AppText variant="label" style={styles.title}>
+            {title}
+          </AppText>
+          <AppText variant="secondary">{`${valueCount} of ${points.length} mornings`}</AppText>
+        </View>
+        <View style={styles.valueColumn}>
+          <Measurement
+            variant="heading"
+            value={selected?.valueText ?? averageText}
+            unit={selected?.value === null ? '' : unit}
+          />
+          <AppText variant="secondary">
+            {selected ? formatDate(selected.date, 'medium') : 'Average'}
+          </AppText>
+        </View>
       </SplitRow>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  column: { flexShrink: 1 },
+  title: { lineHeight: TEXT_STYLES.heading.lineHeight },
+  valueColumn: { alignItems: 'flex-end', marginLeft: 'auto' },
+});
