@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { TEXT_STYLES } from '@/constants/typography';
-
 import { formatDate } from '../text/format';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
@@ -49,31 +47,27 @@ function ChartHeader(props: ChartCardProps & { valueCount: number }): ReactEleme
   const selectedIndex = useSelectedIndex(selection, series);
   const selected = selectedIndex < 0 ? null : points[selectedIndex];
   return (
-    <View accessible>
-      <SplitRow>
-        <View style={styles.column}>
-          <AppText variant="label" style={styles.title}>
-            {title}
-          </AppText>
-          <AppText variant="secondary">{`${valueCount} of ${points.length} mornings`}</AppText>
-        </View>
-        <View style={styles.valueColumn}>
-          <Measurement
-            variant="heading"
-            value={selected?.valueText ?? averageText}
-            unit={selected?.value === null ? '' : unit}
-          />
-          <AppText variant="secondary">
-            {selected ? formatDate(selected.date, 'medium') : 'Average'}
-          </AppText>
-        </View>
-      </SplitRow>
+    <View accessible style={styles.header}>
+      <View style={styles.column}>
+        <AppText variant="label">{title}</AppText>
+        <AppText variant="secondary">{`${valueCount} of ${points.length} mornings`}</AppText>
+      </View>
+      <View style={styles.valueColumn}>
+        <Measurement
+          variant="heading"
+          value={selected?.valueText ?? averageText}
+          unit={selected?.value === null ? '' : unit}
+        />
+        <AppText variant="secondary">
+          {selected ? formatDate(selected.date, 'medium') : 'Average'}
+        </AppText>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  column: { flexShrink: 1 },
-  title: { lineHeight: TEXT_STYLES.heading.lineHeight },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end' },
+  column: { flexShrink: 1, gap: 1 },
   valueColumn: { alignItems: 'flex-end', marginLeft: 'auto' },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { COLORS } from '@/constants/colors';
 import { useAppState } from '@/hooks/useAppController';
@@ -73,13 +73,15 @@ export function MorningExplanation(props: MorningExplanationProps): ReactElement
 
 function ScoreOverview(props: MorningExplanationProps): ReactElement | null {
   const { reading, isToday, notices, onOpenConfidence } = props;
+  // A score that was already stored when this appeared is not new, so its ring does not fill again.
+  const [mountedAtMs] = useState(useAppState(({ nowMs }) => nowMs));
   if (reading.score === null || reading.confidence === null) return null;
   return (
     <>
       <ScoreHero
         score={reading.score}
         confidence={reading.confidence}
-        isAnimated={isToday}
+        isAnimated={isToday && reading.computedAt >= mountedAtMs}
         onOpenConfidence={onOpenConfidence}
       />
       {notices}
