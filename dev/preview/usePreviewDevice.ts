@@ -18,9 +18,9 @@ export interface ScenarioSource {
   longHistory?: LongHistoryOptions;
 }
 
-/** Reads `?scenario=NAME`, or `?historyDays=COUNT&seed=SEED`. */
+/** Reads `?scenario=NAME`, or `?historyDays=COUNT&seed=SEED`. A development build has no URL. */
 export function readSourceFromUrl(): ScenarioSource {
-  const parameters = new URLSearchParams(location.search);
+  const parameters = new URLSearchParams(globalThis.location?.search);
   const historyDays = Number(parameters.get('historyDays'));
   if (!historyDays) return { name: parameters.get('scenario') ?? DEFAULT_SCENARIO_NAME };
   const seed = Number(parameters.get('seed'));
