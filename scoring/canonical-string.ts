@@ -1,4 +1,4 @@
-import { roundHalfUp } from './statistics';
+import { roundToDecimals } from './statistics';
 import type { InputResult, NightSummary, UnhashedMorning } from './types';
 
 const NULL_FIELD = '-';
@@ -73,6 +73,5 @@ function formatLine(label: string, fields: (string | number | boolean | null)[])
 
 /** Rounds before formatting, because `toFixed` and C's `printf` break ties differently. */
 function formatDecimal(value: number | null): string | null {
-  const scale = 10 ** DECIMAL_COUNT;
-  return value === null ? null : (roundHalfUp(value * scale) / scale).toFixed(DECIMAL_COUNT);
+  return value === null ? null : roundToDecimals(value, DECIMAL_COUNT).toFixed(DECIMAL_COUNT);
 }

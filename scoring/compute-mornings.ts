@@ -1,5 +1,6 @@
 import { addDays, listDates, toLocalDate, toTimestamp, type GetUtcOffsetMin } from './calendar';
 import { REFRESH_NIGHTS } from './constants';
+import { indexByDate } from './mornings-by-date';
 import { summarizeNight } from './night-summary';
 import { createNightWindow } from './night-window';
 import type { SampleIndex } from './sample-index';
@@ -44,7 +45,7 @@ function summarizeNights(
   samples: SampleIndex,
   { stored, getUtcOffsetMin }: MorningsInput,
 ): NightSummary[] {
-  const storedByDate = new Map(stored.map((morning) => [morning.reading.date, morning]));
+  const storedByDate = indexByDate(stored);
   let previousEnd = storedByDate.get(addDays(dates[0], -1))?.night?.window.end ?? null;
   return dates.map((date) => {
     const morning = storedByDate.get(date);

@@ -4,6 +4,7 @@ import {
   createBaselineHistory,
   type BaselineHistory,
 } from './baseline';
+import { indexByDate } from './mornings-by-date';
 import { hasLateInput, mergeNights } from './night-merge';
 import { scoreNight } from './score-night';
 import type { DeviceName, IsoDate, NightSummary, ScoringSettings, UnhashedMorning } from './types';
@@ -34,7 +35,7 @@ export function scoreHistory(input: HistoryInput): UnhashedMorning[] {
     precedingResetAt = reading.baselineResetAt;
   }
 
-  const storedByDate = new Map(stored.map((morning) => [morning.reading.date, morning]));
+  const storedByDate = indexByDate(stored);
   return nights.map((night) => {
     const previous = storedByDate.get(night.date) ?? null;
     const storedResetAt = previous ? previous.reading.baselineResetAt : precedingResetAt;

@@ -7,6 +7,11 @@ export function roundHalfUp(value: number): number {
   return Math.floor(value + 0.5);
 }
 
+export function roundToDecimals(value: number, decimalCount: number): number {
+  const scale = 10 ** decimalCount;
+  return roundHalfUp(value * scale) / scale;
+}
+
 /** `sortedValues` must be ascending and not empty. */
 export function getSortedMedian(sortedValues: readonly number[]): number {
   const upperIndex = Math.floor(sortedValues.length / 2);

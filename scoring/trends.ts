@@ -61,11 +61,7 @@ export function computeTrends(
   lastDate: IsoDate,
   dayCount: number,
 ): Trends {
-  const readingsByDate = new Map(readings.map((reading) => [reading.date, reading]));
-  const days = listDates(lastDate, dayCount).map((date) => ({
-    date,
-    reading: readingsByDate.get(date) ?? null,
-  }));
+  const days = listTrendDays(readings, lastDate, dayCount);
   const scoredDays = days.filter(({ reading }) => reading?.state === 'scored');
   return {
     days,
@@ -81,10 +77,22 @@ export function computeTrends(
 }
 
 export function findWorsePatterns(readings: MorningReading[], lastDate: IsoDate): WorsePattern[] {
-  const { days } = computeTrends(readings, lastDate, PATTERN_NIGHTS);
+  const days = listTrendDays(readings, lastDate, PATTERN_NIGHTS);
   return INPUT_NAMES.map((input) => {
     const results = days.map(({ reading }) => findTrendResult(reading, input));
     const worseResults = results.filter((result) => result && assessBand(result) === 'worse');
     return { input, nightCount: worseResults.length };
   }).filter(({ nightCount }) => nightCount >= MIN_PATTERN_NIGHTS);
+}
+
+function listTrendDays(
+  readings: MorningReading[],
+  lastDate: IsoDate,
+  dayCount: number,
+): TrendDay[] {
+  const readingsByDate = new Map(readings.map((reading) => [reading.date, reading]));
+  return listDates(lastDate, dayCount).map((date) => ({
+    date,
+    reading: readingsByDate.get(date) ?? null,
+  }));
 }

@@ -2,6 +2,7 @@ import { unparse } from 'papaparse';
 
 import { addDays } from '@/scoring/calendar';
 import { INPUT_LABELS } from '@/scoring/reading-text';
+import { roundToDecimals } from '@/scoring/statistics';
 import { findInputResult } from '@/scoring/trends';
 import {
   INPUT_NAMES,
@@ -101,5 +102,5 @@ function createInputColumns(input: InputName): Column[] {
 }
 
 function roundCell(value: number | null | undefined): Cell {
-  return typeof value === 'number' ? Math.round(value * 100) / 100 : null;
+  return typeof value === 'number' ? roundToDecimals(value, 2) : null;
 }

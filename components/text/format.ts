@@ -3,7 +3,7 @@
 import { INPUT_APPEARANCES } from '@/constants/inputs';
 import { MS_PER_MINUTE, toMinuteOfDay } from '@/scoring/calendar';
 import { getDecimalCount } from '@/scoring/interpretation';
-import { roundHalfUp } from '@/scoring/statistics';
+import { roundToDecimals } from '@/scoring/statistics';
 import type { InputName, InputResult, IsoDate, TimeOfDay } from '@/scoring/types';
 
 export const MISSING_VALUE = '—';
@@ -29,8 +29,7 @@ const TIME_FORMAT = createDateFormat({ timeStyle: 'short' });
 
 /** Rounds half up first, because `Intl` on iOS rounds half to even, unlike the watch. */
 export function formatNumber(value: number, decimalCount: 0 | 1 = 0): string {
-  const scale = 10 ** decimalCount;
-  return NUMBER_FORMATS[decimalCount].format(roundHalfUp(value * scale) / scale);
+  return NUMBER_FORMATS[decimalCount].format(roundToDecimals(value, decimalCount));
 }
 
 /** Formats with a sign, unless the value rounds to zero. */
@@ -41,7 +40,7 @@ export function formatPoints(points: number, decimalCount: 0 | 1 = 0): string {
 }
 
 export function isRoundedToZero(value: number, decimalCount: 0 | 1): boolean {
-  return Math.round(Math.abs(value) * 10 ** decimalCount) === 0;
+  return roundToDecimals(Math.abs(value), decimalCount) === 0;
 }
 
 export function formatDate(date: IsoDate, style: keyof typeof DATE_FORMATS): string {

@@ -3,6 +3,7 @@ import { toCanonicalString } from '@/scoring/canonical-string';
 import { computeMornings } from '@/scoring/compute-mornings';
 import { BASELINE_NIGHTS, REFRESH_NIGHTS } from '@/scoring/constants';
 import { computeActivity, shouldReplaceActivity } from '@/scoring/day-activity';
+import { indexByDate } from '@/scoring/mornings-by-date';
 import { createSampleIndex } from '@/scoring/sample-index';
 import type { IsoDate, Morning, Sample, ScoringSettings, UnhashedMorning } from '@/scoring/types';
 
@@ -75,7 +76,7 @@ function replaceByDate<Item extends UnhashedMorning>(
   mornings: Item[],
   replacements: Item[],
 ): Item[] {
-  const byDate = new Map([...mornings, ...replacements].map((item) => [item.reading.date, item]));
+  const byDate = indexByDate([...mornings, ...replacements]);
   return [...byDate.values()].sort((first, second) =>
     first.reading.date < second.reading.date ? -1 : 1,
   );
@@ -86,7 +87,7 @@ async function hashChangedMornings(
   results: UnhashedMorning[],
   { computeSha256 }: RefreshDependencies,
 ): Promise<Morning[]> {
-  const storedByDate = new Map(stored.map((morning) => [morning.reading.date, morning]));
+  const storedByDate = indexByDate(stored);
   const changed = results.filter((result) => {
     const previous = storedByDate.get(result.reading.date);
     if (previous === result) return false;
